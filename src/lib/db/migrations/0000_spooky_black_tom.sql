@@ -1,0 +1,33 @@
+CREATE TABLE `assignments` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `clock_offsets` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`offset_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outbox_items` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`parent_id` text,
+	`payload` text NOT NULL,
+	`lane` text NOT NULL,
+	`priority` integer NOT NULL,
+	`state` text NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`last_attempt_at` integer DEFAULT 0 NOT NULL,
+	`next_attempt_at` integer DEFAULT 0 NOT NULL,
+	`error_code` text,
+	`error_detail` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_items_id_unique` ON `outbox_items` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_items_send_order` ON `outbox_items` (`lane`,`state`,`priority`,`sequence`);--> statement-breakpoint
+CREATE INDEX `outbox_items_batch` ON `outbox_items` (`kind`,`parent_id`,`state`,`sequence`);--> statement-breakpoint
+CREATE TABLE `pulls` (
+	`resource` text PRIMARY KEY NOT NULL,
+	`etag` text
+);

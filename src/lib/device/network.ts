@@ -1,0 +1,8 @@
+export interface Network {
+  /** What the operating system last reported. A connected network can still be unusable. */
+  isConnected(): boolean;
+  /** Calls `listener` when `isConnected` changes. Returns a function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;

@@ -1,0 +1,6 @@
+/** String storage. The secure instance can throw while the phone is locked. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { Feature } from "@/lib/observer/context";
+
+export const messagesFeature: Feature = {};

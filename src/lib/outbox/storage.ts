@@ -1,0 +1,75 @@
+import { and, eq, gt, inArray, isNull, lte, min, notExists, or } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
+
+import { outboxItems } from "@/lib/db/schema/core";
+import type { Database } from "@/lib/device/database";
+
+import type { Lane, OutboxRow } from "./types";
+
+const isQueued = eq(outboxItems.state, "queued");
+const parents = alias(outboxItems, "parents");
+
+export function insertItem(database: Database, item: typeof outboxItems.$inferInsert): void {
+  database.insert(outboxItems).values(item).onConflictDoNothing().run();
+}
+
+export function listItems(database: Database, kind?: string): OutboxRow[] {
+  return database
+    .select()
+    .from(outboxItems)
+    .where(kind === undefined ? undefined : eq(outboxItems.kind, kind))
+    .orderBy(outboxItems.sequence)
+    .all();
+}
+
+/** Returns the first queued item of `lane` that is due and whose parent is acknowledged. */
+export function findDueItem(database: Database, lane: Lane, now: number): OutboxRow | undefined {
+  // A last attempt in the future means that the phone's clock moved back.
+  const isDue = or(lte(outboxItems.nextAttemptAt, now), gt(outboxItems.lastAttemptAt, now));
+  const parent = database.select().from(parents).where(eq(parents.id, outboxItems.parentId));
+  return database
+    .select()
+    .from(outboxItems)
+    .where(and(eq(outboxItems.lane, lane), isQueued, isDue, notExists(parent)))
+    .orderBy(outboxItems.priority, outboxItems.sequence)
+    .limit(1)
+    .get();
+}
+
+/** Lists the later queued items that can share a request with `first`. */
+export function listSiblings(database: Database, first: OutboxRow, limit: number): OutboxRow[] {
+  const hasSameParent =
+    first.parentId === null
+      ? isNull(outboxItems.parentId)
+      : eq(outboxItems.parentId, first.parentId);
+  const isLater = gt(outboxItems.sequence, first.sequence);
+  return database
+    .select()
+    .from(outboxItems)
+    .where(and(eq(outboxItems.kind, first.kind), hasSameParent, isQueued, isLater))
+    .orderBy(outboxItems.sequence)
+    .limit(limit)
+    .all();
+}
+
+export function findNextAttemptTime(database: Database, lane: Lane, now: number): number | null {
+  const row = database
+    .select({ time: min(outboxItems.nextAttemptAt) })
+    .from(outboxItems)
+    .where(and(eq(outboxItems.lane, lane), isQueued, gt(outboxItems.nextAttemptAt, now)))
+    .get();
+  return row?.time ?? null;
+}
+
+export function updateItems(database: Database, ids: string[], values: Partial<OutboxRow>): void {
+  database.update(outboxItems).set(values).where(inArray(outboxItems.id, ids)).run();
+}
+
+export function clearBackoff(database: Database): void {
+  const isWaiting = gt(outboxItems.nextAttemptAt, 0);
+  database.update(outboxItems).set({ nextAttemptAt: 0 }).where(and(isQueued, isWaiting)).run();
+}
+
+export function deleteItems(database: Database, ids: string[]): void {
+  database.delete(outboxItems).where(inArray(outboxItems.id, ids)).run();
+}

@@ -1,0 +1,39 @@
+import { clearPulls } from "@/lib/observer/pulls";
+import type { OutboxStatus } from "@/lib/outbox/types";
+
+import { FEATURES } from "./features";
+import type { ObserverRuntime } from "./observerRuntime";
+
+export interface SignOutBlockers {
+  isBlocked: boolean;
+  isAlarmRunning: boolean;
+  draftCount: number;
+  /** Writes that are queued or being sent. */
+  waitingItems: OutboxStatus[];
+  /** Writes that the server refused. Each stops blocking once it is abandoned. */
+  failedItems: OutboxStatus[];
+}
+
+export function getSignOutBlockers(observer: ObserverRuntime): SignOutBlockers {
+  const statuses = observer.outbox.listStatuses();
+  const isWaiting = ({ state }: OutboxStatus): boolean => state === "queued" || state === "sending";
+  // The photos of a refused report wait for it, and share its fate.
+  const refusedIds = new Set<string | null>(
+    statuses.filter((status) => !isWaiting(status)).map(({ id }) => id),
+  );
+  const waitingItems = statuses.filter((item) => isWaiting(item) && !refusedIds.has(item.parentId));
+  const failedItems = statuses.filter(({ state }) => state === "failed");
+  const isAlarmRunning = observer.safety.isAlarmRunning();
+  const draftCount = FEATURES.reduce(
+    (count, feature) => count + (feature.countSendableDrafts?.(observer) ?? 0),
+    0,
+  );
+  const isBlocked = isAlarmRunning || draftCount + waitingItems.length + failedItems.length > 0;
+  return { isBlocked, isAlarmRunning, draftCount, waitingItems, failedItems };
+}
+
+export function clearCaches(observer: ObserverRuntime): void {
+  // First, so that a failure below cannot leave an ETag without its data.
+  clearPulls(observer);
+  for (const feature of FEATURES) feature.clearCache?.(observer);
+}
