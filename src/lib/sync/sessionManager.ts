@@ -44,7 +44,8 @@ export function createSessionManager(
       services,
       getToken: async () => (isOpen() ? tokens.read() : null),
       onUnauthorized(error, token) {
-        if (token && tokens.isCurrent(token)) runDetached("Ending the session", endSession(error));
+        if (!isOpen() || !tokens.isCurrent(token)) return;
+        runDetached("Ending the session", endSession(error));
       },
       onReachability,
     });
