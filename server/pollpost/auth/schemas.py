@@ -1,0 +1,47 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from pollpost.roster.models import ObserverStatus
+from pollpost.schemas import ApiModel
+
+MAX_PASSWORD_LENGTH = 256
+
+Login = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=254)]
+
+
+class ObserverProfile(ApiModel):
+    id: UUID
+    observer_code: str
+    full_name: str
+    phone: str
+    station_id: UUID
+    partner_observer_id: UUID | None
+    status: ObserverStatus
+
+
+class LoginRequest(ApiModel):
+    login: Login
+    """The observer code or e-mail address, in any case."""
+    password: str = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, repr=False)
+
+
+class LoginResponse(ApiModel):
+    token: str
+    observer: ObserverProfile
+
+
+class RefreshResponse(ApiModel):
+    token: str
+
+
+class PasswordResetRequest(ApiModel):
+    login: Login
+    """The observer code or e-mail address, in any case."""
+
+
+class Acknowledgement(ApiModel):
+    """A JSON body, by which the app tells the API's response from a captive portal's."""
+
+    is_accepted: bool = True

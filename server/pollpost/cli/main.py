@@ -1,0 +1,27 @@
+"""The `pollpost` command."""
+
+import json
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from pollpost.cli import messages, packages, reports, roster, sos, staff_keys, tracking, training
+from pollpost.main import create_app
+
+app = typer.Typer(
+    help="Run an election observation: import the roster, publish content, export results.",
+    no_args_is_help=True,
+    add_completion=False,
+    # Local variables include passwords and keys.
+    pretty_exceptions_show_locals=False,
+)
+
+for group in (roster, packages, staff_keys, reports, training, messages, tracking, sos):
+    app.add_typer(group.app)
+
+
+@app.command()
+def export_openapi(output: Annotated[Path, typer.Argument(dir_okay=False)]) -> None:
+    """Write the API's OpenAPI document. Needs no settings."""
+    output.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")

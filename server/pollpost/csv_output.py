@@ -1,0 +1,49 @@
+"""CSV that is safe to open in a spreadsheet."""
+
+import csv
+import io
+from collections.abc import AsyncIterable, Iterable, Sequence
+from datetime import datetime
+
+from fastapi.responses import StreamingResponse
+
+# Excel reads a file without it in the system code page.
+BYTE_ORDER_MARK = "\ufeff"
+
+_FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+
+def _format_cell(value: object) -> object:
+    if isinstance(value, str):
+        is_formula = value.lstrip().startswith(_FORMULA_PREFIXES)
+        return f"'{value}" if is_formula else value
+    if isinstance(value, bool):
+        return "yes" if value else "no"
+    if isinstance(value, datetime):
+        return value.isoformat(timespec="seconds")
+    return value
+
+
+def format_csv_rows(rows: Iterable[Sequence[object]]) -> str:
+    """Text that a spreadsheet would evaluate gets a leading apostrophe; numbers stay numbers."""
+    output = io.StringIO()
+    # Text is always quoted, so that a spreadsheet that splits on `;` starts no cell inside it.
+    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer.writerows(map(_format_cell, row) for row in rows)
+    return output.getvalue()
+
+
+def format_csv_header(column_names: Sequence[str]) -> str:
+    """The start of a file. Write it as UTF-8 with `newline=""`."""
+    return BYTE_ORDER_MARK + format_csv_rows([column_names])
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+def create_csv_response(chunks: AsyncIterable[str], file_name: str) -> CsvResponse:
+    """`file_name` must be ASCII without quotes."""
+    return CsvResponse(
+        chunks, headers={"Content-Disposition": f'attachment; filename="{file_name}"'}
+    )

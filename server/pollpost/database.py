@@ -1,0 +1,54 @@
+"""The declarative base and the engine."""
+
+import enum
+from datetime import datetime
+from functools import partial
+from typing import Any, ClassVar
+
+import asyncpg
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from pollpost.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SEC = 5
+POOL_TIMEOUT_SEC = 10
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+        # Stored as text, so that a new member needs no migration.
+        enum.Enum: Enum(
+            enum.Enum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so libpq parameters such as `sslmode` apply.
+        async_creator=partial(asyncpg.connect, settings.database_url, timeout=CONNECT_TIMEOUT_SEC),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SEC,
+        # Parameters include coordinates and password hashes, which must not reach a log.
+        hide_parameters=True,
+    )

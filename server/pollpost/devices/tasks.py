@@ -1,0 +1,3 @@
+from pollpost.jobs.service import JobHandler
+
+JOB_HANDLERS: dict[str, JobHandler] = {}

@@ -1,0 +1,55 @@
+"""The connections that the API, the CLI and the worker share."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from redis.asyncio import Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from pollpost.database import create_database_engine
+from pollpost.media import MediaStorage
+from pollpost.settings import Settings
+from pollpost.task_queue import REDIS_TIMEOUT_SEC, JobDispatcher
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    engine: AsyncEngine
+    autocommit_engine: AsyncEngine
+    """The same pool without BEGIN and COMMIT round trips, for single-statement hot paths."""
+    create_session: async_sessionmaker[AsyncSession]
+    redis: Redis
+    media: MediaStorage
+    job_dispatcher: JobDispatcher
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
+    """Connections open on first use, so this succeeds while PostgreSQL or Redis is down."""
+    engine = create_database_engine(settings)
+    redis = Redis.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SEC,
+        socket_timeout=REDIS_TIMEOUT_SEC,
+        # One immediate retry replaces a connection that a Redis restart closed.
+        retry=Retry(NoBackoff(), retries=1),
+    )
+    job_dispatcher = JobDispatcher(settings)
+    try:
+        yield Resources(
+            settings=settings,
+            engine=engine,
+            autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+            create_session=async_sessionmaker(engine, expire_on_commit=False),
+            redis=redis,
+            media=MediaStorage(settings.media_directory),
+            job_dispatcher=job_dispatcher,
+        )
+    finally:
+        await job_dispatcher.close()
+        await redis.aclose()
+        await engine.dispose()

@@ -1,0 +1,3 @@
+from pollpost.jobs.service import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

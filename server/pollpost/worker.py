@@ -1,0 +1,34 @@
+"""The Celery entry point: `celery --app pollpost.worker worker --beat`."""
+
+import asyncio
+
+from pollpost.jobs.registry import PERIODIC_TASKS
+from pollpost.jobs.service import PeriodicTask
+from pollpost.resources import open_resources
+from pollpost.settings import Settings
+from pollpost.task_queue import create_celery_app
+
+settings = Settings()
+app = create_celery_app(settings)
+
+
+async def run_with_resources(periodic_task: PeriodicTask) -> None:
+    async with open_resources(settings) as resources:
+        await periodic_task.run(resources)
+
+
+def register_task(periodic_task: PeriodicTask) -> None:
+    """Register a Celery task named after the function, and its beat entry."""
+    name = periodic_task.run.__name__
+
+    @app.task(name=name)
+    def run_task() -> None:
+        asyncio.run(run_with_resources(periodic_task))
+
+    # The expiry keeps a stopped worker from returning to a backlog of identical tasks.
+    interval_sec = periodic_task.interval.total_seconds()
+    app.add_periodic_task(interval_sec, run_task.s(), name=name, expires=interval_sec)
+
+
+for periodic_task in PERIODIC_TASKS:
+    register_task(periodic_task)
