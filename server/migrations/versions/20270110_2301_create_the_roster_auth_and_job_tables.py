@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("station_id", sa.Uuid(), nullable=False),
         sa.Column("partner_observer_id", sa.Uuid(), nullable=True),
+        sa.Column("works_alone", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "status",
             sa.Enum("active", "disabled", name="observerstatus", native_enum=False, length=32),
@@ -142,18 +143,13 @@ def upgrade() -> None:
     op.create_table(
         "schedule_items",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("observer_id", sa.Uuid(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["observer_id"], ["observers.id"], name=op.f("fk_schedule_items_observer_id")
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_items")),
     )
-    op.create_index(
-        op.f("ix_schedule_items_observer_id"), "schedule_items", ["observer_id"], unique=False
-    )
+    op.create_index(op.f("ix_schedule_items_scope"), "schedule_items", ["scope"], unique=False)
     op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -186,7 +182,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_observer_id"), table_name="shifts")
     op.drop_table("shifts")
-    op.drop_index(op.f("ix_schedule_items_observer_id"), table_name="schedule_items")
+    op.drop_index(op.f("ix_schedule_items_scope"), table_name="schedule_items")
     op.drop_table("schedule_items")
     op.drop_index(op.f("ix_password_reset_tokens_observer_id"), table_name="password_reset_tokens")
     op.drop_table("password_reset_tokens")

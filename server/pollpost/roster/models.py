@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pollpost.database import Base
@@ -48,6 +48,8 @@ class Observer(Base):
     partner_observer_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("observers.id", deferrable=True, initially="DEFERRED"), index=True
     )
+    # Exempts the observer from automatic pairing.
+    works_alone: Mapped[bool] = mapped_column(default=False, server_default=false())
     status: Mapped[ObserverStatus] = mapped_column(default=ObserverStatus.ACTIVE)
     password_hash: Mapped[str]
     package_code: Mapped[str] = mapped_column(unique=True)
@@ -66,10 +68,13 @@ class Shift(Base):
 
 
 class ScheduleItem(Base):
+    """Stored for a scope, so that an observer who is added or moved later sees the right items."""
+
     __tablename__ = "schedule_items"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    observer_id: Mapped[UUID] = mapped_column(ForeignKey("observers.id"), index=True)
+    # Formatted by `roster.schedules`: everyone, a municipality, a station or an observer.
+    scope: Mapped[str] = mapped_column(index=True)
     title: Mapped[str]
     at: Mapped[datetime]
     note: Mapped[str | None]
