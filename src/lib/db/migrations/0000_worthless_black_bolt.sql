@@ -31,3 +31,39 @@ CREATE TABLE `pulls` (
 	`resource` text PRIMARY KEY NOT NULL,
 	`etag` text
 );
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sender` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	`read_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `messages_sent_at` ON `messages` (`sent_at`);--> statement-breakpoint
+CREATE TABLE `package_receipts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scanned_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `lesson_progress` (
+	`lesson_id` text PRIMARY KEY NOT NULL,
+	`resume_sec` integer NOT NULL,
+	`furthest_sec` integer NOT NULL,
+	`queued_sec` integer NOT NULL,
+	`is_viewed` integer NOT NULL,
+	`best_score_percent` integer,
+	`is_quiz_passed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `lessons` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order` integer NOT NULL,
+	`module_title` text NOT NULL,
+	`title` text NOT NULL,
+	`summary` text,
+	`video_url` text NOT NULL,
+	`duration_sec` integer NOT NULL,
+	`quiz` text
+);
