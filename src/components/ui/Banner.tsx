@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { colors, radii, sizes, spacing, type Tone, tones } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const BANNER_TONES = { ...tones, sos: { foreground: colors.white, background: colors.danger } };
+
+interface BannerProps {
+  /** `sos` is solid red. */
+  tone: Tone | "sos";
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** Has screen readers speak the banner when it appears. */
+  isAlert?: boolean;
+  onPress?(): void;
+}
+
+export function Banner({ tone, icon, title, message, isAlert, onPress }: BannerProps): ReactNode {
+  useAnnouncement(isAlert ? [title, message].join(" ").trim() : null);
+  const { foreground, background } = BANNER_TONES[tone];
+  const style = [styles.banner, { backgroundColor: background }];
+  const content = (
+    <>
+      <View style={Boolean(message) && styles.topIcon}>
+        <Icon name={icon} color={foreground} />
+      </View>
+      <View style={styles.text}>
+        <Text variant="label" color={foreground} style={styles.title}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" color={foreground}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible role={isAlert ? "alert" : undefined} style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={[style, styles.pressable]}>
+      {content}
+      <Icon name="chevron-forward" size={18} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.sm,
+  },
+  pressable: { minHeight: sizes.touchTarget },
+  topIcon: { alignSelf: "flex-start" },
+  text: { flex: 1, gap: spacing.xxs / 2 },
+  title: { fontSize: 14 },
+});

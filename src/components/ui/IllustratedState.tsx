@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { spacing } from "@/theme";
+
+import { Illustration, type IllustrationProps } from "./illustrations/Illustration";
+import { Text } from "./Text";
+
+interface IllustratedStateProps extends Omit<IllustrationProps, "width"> {
+  title: string;
+  message?: string;
+  /** Shown at full width below the message: a summary or a button. */
+  children?: ReactNode;
+}
+
+/** An empty state or, with a `badge`, a result. It fills its screen, and a result is announced. */
+export function IllustratedState({
+  scene,
+  badge,
+  title,
+  message,
+  children,
+}: IllustratedStateProps): ReactNode {
+  useAnnouncement(badge && title);
+  const isNarrow = useIsNarrow();
+  const scale = useSharedValue(0.85);
+  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withSpring(1, { duration: 450, dampingRatio: 0.55 }));
+  }, [scale]);
+
+  return (
+    <View style={styles.state}>
+      <Animated.View style={[styles.illustration, entranceStyle]}>
+        <Illustration scene={scene} badge={badge} width={isNarrow ? 132 : 180} />
+      </Animated.View>
+      <View style={styles.text}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text isMuted isCentered>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  illustration: { alignSelf: "center" },
+  text: { gap: spacing.xs, marginBottom: spacing.xxs },
+});

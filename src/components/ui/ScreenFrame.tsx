@@ -1,0 +1,60 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, gradients, spacing } from "@/theme";
+
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+
+export interface ScreenFrameProps extends ScreenHeaderProps {
+  /** Fixed between the header and the content, such as a progress bar. */
+  subheader?: ReactNode;
+  /** Fixed below the content, for the screen's main action. */
+  footer?: ReactNode;
+  /** Draws a line above the footer, for content that usually scrolls beneath it. */
+  hasFooterDivider?: boolean;
+}
+
+/** The background, safe areas, header and footer of `Screen` and `ListScreen`. */
+export function ScreenFrame({
+  subheader,
+  footer,
+  hasFooterDivider,
+  children,
+  ...headerProps
+}: ScreenFrameProps & { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset of a tab.
+  const paddingBottom = headerProps.isTab ? 0 : insets.bottom;
+  return (
+    <LinearGradient
+      {...gradients.screen}
+      style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}
+    >
+      <ScreenHeader {...headerProps} />
+      {subheader ? <View style={styles.subheader}>{subheader}</View> : null}
+      {children}
+      {footer ? (
+        <View style={[styles.footer, hasFooterDivider && styles.divider]}>{footer}</View>
+      ) : null}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  subheader: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  divider: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, sizes, spacing } from "@/theme";
+
+import { IconButton } from "./IconButton";
+import { ScreenSlotsContext } from "./screenSlots";
+import { Text } from "./Text";
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** A tab has a large title and no back button. */
+  isTab?: boolean;
+  hasBackButton?: boolean;
+  onBack?(): void;
+  /** Replaces the small SOS button. */
+  headerAction?: ReactNode;
+}
+
+/** Goes to the previous screen, or to Home from a screen that a link or a notification opened. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  isTab = false,
+  hasBackButton = true,
+  onBack = goBack,
+  headerAction,
+  isDark = false,
+}: ScreenHeaderProps & { isDark?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const slots = use(ScreenSlotsContext);
+  const color = isDark ? colors.white : undefined;
+  return (
+    <View style={styles.header}>
+      {slots.topBar}
+      <View style={styles.row}>
+        {hasBackButton && !isTab && (
+          <IconButton
+            icon="chevron-back"
+            label={t("common.back")}
+            variant={isDark ? "overlay" : "outlined"}
+            onPress={onBack}
+          />
+        )}
+        <View style={styles.titles}>
+          {title ? (
+            <Text
+              role="heading"
+              variant={isTab ? "title" : "heading"}
+              color={color}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" isMuted color={color} maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {headerAction ?? slots.headerAction}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

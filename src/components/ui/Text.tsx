@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+
+import { colors, fonts, type FontWeight, type TextVariant, textVariants } from "@/theme";
+
+/** Large variants start large, and at 200 % one word would be wider than the screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  figure: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: string;
+  isMuted?: boolean;
+  isCentered?: boolean;
+  /** Gives all digits one width, for times and counts. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  weight,
+  isMuted,
+  color,
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        textVariants[variant],
+        { color: color ?? (isMuted ? colors.textMuted : colors.text) },
+        weight && { fontFamily: fonts[weight] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

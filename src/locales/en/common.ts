@@ -1,0 +1,47 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  retry: "Retry",
+  loading: "Loading",
+  today: "Today",
+  yesterday: "Yesterday",
+  offline: "Offline. Your work is saved on this phone.",
+  units: { days: "d", hours: "h", minutes: "min", seconds: "s" },
+  shifts: {
+    morning: "Morning shift",
+    evening: "Evening shift",
+    full: "Full-day shift",
+    count: "Count shift",
+  },
+  loadFailed: {
+    title: "This did not load",
+    message: "Something went wrong on the way. Try again in a moment.",
+    offlineTitle: "You are offline",
+    offlineMessage: "Connect once to download this. After that it works without internet.",
+  },
+  camera: {
+    torch: "Torch",
+    deniedTitle: "Allow the camera",
+    allow: "Allow camera",
+    openSettings: "Open settings",
+  },
+  tabs: {
+    home: "Home",
+    reports: "Reports",
+    training: "Training",
+    messages: "Messages",
+    station: "Station",
+    unread_one: "{{label}}, {{count}} unread",
+    unread_other: "{{label}}, {{count}} unread",
+  },
+  notFound: {
+    title: "This page does not exist",
+    message: "The link may be old. Everything you need is on Home.",
+    action: "Go to Home",
+  },
+  renderError: {
+    title: "Something went wrong",
+    message: "This screen could not be shown. Your saved work is still on this phone.",
+  },
+} as const;

@@ -1,0 +1,47 @@
+export const common = {
+  back: "Atrás",
+  cancel: "Cancelar",
+  close: "Cerrar",
+  retry: "Reintentar",
+  loading: "Cargando",
+  today: "Hoy",
+  yesterday: "Ayer",
+  offline: "Sin conexión. Tu trabajo está guardado en este teléfono.",
+  units: { days: "d", hours: "h", minutes: "min", seconds: "s" },
+  shifts: {
+    morning: "Turno de mañana",
+    evening: "Turno de tarde",
+    full: "Jornada completa",
+    count: "Turno de escrutinio",
+  },
+  loadFailed: {
+    title: "No se pudo cargar",
+    message: "Algo salió mal. Vuelve a intentarlo en un momento.",
+    offlineTitle: "No tienes conexión",
+    offlineMessage: "Conéctate una vez para descargarlo. Después funciona sin internet.",
+  },
+  camera: {
+    torch: "Linterna",
+    deniedTitle: "Permite la cámara",
+    allow: "Permitir la cámara",
+    openSettings: "Abrir ajustes",
+  },
+  tabs: {
+    home: "Inicio",
+    reports: "Informes",
+    training: "Formación",
+    messages: "Mensajes",
+    station: "Mesa",
+    unread_one: "{{label}}, {{count}} sin leer",
+    unread_other: "{{label}}, {{count}} sin leer",
+  },
+  notFound: {
+    title: "Esta página no existe",
+    message: "Puede que el enlace sea antiguo. Todo lo que necesitas está en Inicio.",
+    action: "Ir a Inicio",
+  },
+  renderError: {
+    title: "Algo salió mal",
+    message: "No se pudo mostrar esta pantalla. Tu trabajo guardado sigue en este teléfono.",
+  },
+} as const;
