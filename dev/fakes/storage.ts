@@ -1,0 +1,45 @@
+import type { KeyValueStorage } from "@/lib/device/storage";
+
+import { assertFreeSpace } from "./disk";
+import type { FakeProcess } from "./process";
+
+function createFakeStorage(
+  process: FakeProcess,
+  items: Map<string, string>,
+  assertAccessible: () => void,
+): KeyValueStorage {
+  function access<Result>(operation: () => Result): Promise<Result> {
+    return process.call(() => {
+      assertAccessible();
+      return operation();
+    });
+  }
+
+  return {
+    getItem: (key) => access(() => items.get(key) ?? null),
+    setItem: (key, value) =>
+      access(() => {
+        assertFreeSpace(process.state.getState());
+        items.set(key, value);
+      }),
+    removeItem: (key) => access(() => void items.delete(key)),
+  };
+}
+
+export function createFakeSettingsStorage(
+  process: FakeProcess,
+  items: Map<string, string>,
+): KeyValueStorage {
+  return createFakeStorage(process, items, () => {});
+}
+
+export function createFakeSecureStorage(
+  process: FakeProcess,
+  items: Map<string, string>,
+): KeyValueStorage {
+  return createFakeStorage(process, items, () => {
+    if (process.state.getState().isKeychainFailing) {
+      throw new Error("Keychain: user interaction is not allowed");
+    }
+  });
+}
