@@ -10,6 +10,7 @@ from redis.backoff import NoBackoff
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from pollpost.database import create_database_engine
+from pollpost.events.channels import Channels, open_channels
 from pollpost.media import MediaStorage
 from pollpost.settings import Settings
 from pollpost.task_queue import REDIS_TIMEOUT_SEC, JobDispatcher
@@ -23,6 +24,7 @@ class Resources:
     """The same pool without BEGIN and COMMIT round trips, for single-statement hot paths."""
     create_session: async_sessionmaker[AsyncSession]
     redis: Redis
+    channels: Channels
     media: MediaStorage
     job_dispatcher: JobDispatcher
 
@@ -40,15 +42,17 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     )
     job_dispatcher = JobDispatcher(settings)
     try:
-        yield Resources(
-            settings=settings,
-            engine=engine,
-            autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
-            create_session=async_sessionmaker(engine, expire_on_commit=False),
-            redis=redis,
-            media=MediaStorage(settings.media_directory),
-            job_dispatcher=job_dispatcher,
-        )
+        async with open_channels(redis, settings.redis_namespace) as channels:
+            yield Resources(
+                settings=settings,
+                engine=engine,
+                autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+                create_session=async_sessionmaker(engine, expire_on_commit=False),
+                redis=redis,
+                channels=channels,
+                media=MediaStorage(settings.media_directory),
+                job_dispatcher=job_dispatcher,
+            )
     finally:
         await job_dispatcher.close()
         await redis.aclose()

@@ -36,6 +36,7 @@ class Settings(DatabaseSettings):
     smtp_sender: str | None = None
 
     push_gateway_url: HttpUrl | None = None
+    push_gateway_token: SecretStr | None = None
     push_ios_topic: str | None = None
 
     location_retention_days: int = Field(default=30, ge=1)

@@ -29,6 +29,8 @@ class ObserverSession(Base):
     push_token: Mapped[str | None] = mapped_column(index=True)
     platform: Mapped[str | None]
     app_version: Mapped[str | None]
+    language: Mapped[str | None]
+    tracking_mode: Mapped[str | None]
     permissions: Mapped[dict[str, Any] | None]
     device_updated_at: Mapped[datetime | None]
 

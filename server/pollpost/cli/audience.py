@@ -1,0 +1,25 @@
+"""The options that choose an audience. Each defaults to None."""
+
+from typing import Annotated
+
+import typer
+
+_PANEL = "Audience: --everyone, --municipality or --observer-code"
+
+EveryoneOption = Annotated[
+    bool | None, typer.Option("--everyone", help="All observers.", rich_help_panel=_PANEL)
+]
+MunicipalityOption = Annotated[
+    str | None, typer.Option(help="The observers of one municipality.", rich_help_panel=_PANEL)
+]
+RegionOption = Annotated[
+    str | None,
+    typer.Option(help="The municipality's region, if ambiguous.", rich_help_panel=_PANEL),
+]
+StationNumberOption = Annotated[
+    str | None, typer.Option(help="One station of the municipality.", rich_help_panel=_PANEL)
+]
+ObserverCodesOption = Annotated[
+    list[str] | None,
+    typer.Option("--observer-code", help="One observer. Repeatable.", rich_help_panel=_PANEL),
+]

@@ -1,0 +1,79 @@
+"""Sends events to observers' phones and to the staff feed."""
+
+from typing import Literal
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pollpost.auth.models import ObserverSession
+from pollpost.devices.push import add_push_jobs
+from pollpost.devices.service import build_valid_session_filter
+from pollpost.events.audience import Audience, build_observer_filter
+from pollpost.events.channels import Channel
+from pollpost.events.schemas import ContentChangedEvent, PushedEvent
+from pollpost.resources import Resources
+from pollpost.roster.models import Observer
+
+SYNCS_PER_SEC = 100
+MAX_SYNC_WITHIN_SEC = 300
+
+
+class ObserverDelivery(BaseModel):
+    frame: str
+    session_ids: list[UUID]
+
+
+class StaffSignal(BaseModel):
+    """Holds only an id, so no location passes through Redis."""
+
+    kind: Literal["alarm", "incident"]
+    id: UUID
+
+
+async def commit_and_publish(
+    resources: Resources,
+    session: AsyncSession,
+    event: PushedEvent | ContentChangedEvent,
+    audience: Audience,
+) -> None:
+    """Commit `session` together with the event's push jobs, then notify connected phones.
+
+    Takes two SQL statements for an audience of any size, and does not wait for Redis.
+    """
+    result = await session.execute(
+        select(ObserverSession.id, ObserverSession.push_token.is_not(None))
+        .join(Observer)
+        .where(build_observer_filter(audience), build_valid_session_filter())
+    )
+    recipients = result.all()
+    event = event.model_copy(update={"sync_within_sec": get_sync_within_sec(len(recipients))})
+    push_session_ids = [session_id for session_id, has_token in recipients if has_token]
+
+    if resources.settings.push_gateway_url and push_session_ids and isinstance(event, PushedEvent):
+        add_push_jobs(session, event, push_session_ids)
+        await session.commit()
+        resources.job_dispatcher.dispatch()
+    else:
+        await session.commit()
+
+    session_ids = [session_id for session_id, _ in recipients]
+    delivery = ObserverDelivery(frame=event.model_dump_json(), session_ids=session_ids)
+    resources.channels.publish(Channel.OBSERVERS, delivery.model_dump_json())
+
+
+def get_sync_within_sec(phone_count: int) -> int:
+    return min(phone_count // SYNCS_PER_SEC, MAX_SYNC_WITHIN_SEC)
+
+
+def publish_alarm_change(resources: Resources, alarm_id: UUID) -> None:
+    """Call after the commit. Neither blocks nor fails if Redis is down."""
+    signal = StaffSignal(kind="alarm", id=alarm_id)
+    resources.channels.publish(Channel.STAFF, signal.model_dump_json())
+
+
+def publish_incident(resources: Resources, report_id: UUID) -> None:
+    """Call after the commit. Neither blocks nor fails if Redis is down."""
+    signal = StaffSignal(kind="incident", id=report_id)
+    resources.channels.publish(Channel.STAFF, signal.model_dump_json())
