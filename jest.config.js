@@ -8,6 +8,11 @@ const nodeProject = {
   transform: { "\\.[jt]sx?$": "babel-jest" },
 };
 
+const realServer = {
+  globalSetup: "<rootDir>/tests/support/globalSetup.js",
+  globalTeardown: "<rootDir>/tests/support/globalTeardown.js",
+};
+
 function createNativeProject(displayName, platform, testMatch) {
   return {
     displayName,
@@ -20,6 +25,7 @@ function createNativeProject(displayName, platform, testMatch) {
 function createAcceptanceProject(platform) {
   return {
     ...createNativeProject(platform, platform, ["<rootDir>/tests/acceptance/**/*.test.tsx"]),
+    ...realServer,
     testEnvironment: "<rootDir>/tests/support/nativeEnvironment.js",
     setupFiles: ["<rootDir>/tests/support/nativeMocks.js"],
   };
@@ -28,6 +34,7 @@ function createAcceptanceProject(platform) {
 module.exports = {
   // The first render of a run compiles the whole app.
   testTimeout: 120_000,
+  maxWorkers: 2,
   workerIdleMemoryLimit: "1.5GB",
   projects: [
     {
@@ -38,6 +45,7 @@ module.exports = {
     },
     {
       ...nodeProject,
+      ...realServer,
       displayName: "scenarios",
       testMatch: ["<rootDir>/tests/scenarios/**/*.test.ts"],
     },

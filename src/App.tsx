@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { notifyManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 
@@ -8,6 +8,9 @@ import { getAppRuntime } from "@/lib/sync/appRuntime";
 import { routeContext } from "@/routeContext";
 import { RuntimeContext } from "@/stores/runtime";
 import { ObserverRuntimeContext, useSession } from "@/stores/session";
+
+// The default, a timer, would show a screen's old data for one frame after each write.
+notifyManager.setScheduler(queueMicrotask);
 
 function ObserverProvider({ children }: PropsWithChildren): ReactNode {
   const { observer } = useSession();

@@ -6,7 +6,7 @@ import { pullResource } from "@/lib/observer/pulls";
 const ROW_ID = 1;
 
 /** The observer, station, shifts, schedule, partner, time zone, team phone and package. */
-export type Assignment = Schemas["Me"];
+export type Assignment = Schemas["Assignment"];
 
 /** Returns null until the first download after sign-in. */
 export function getAssignment(context: ObserverContext): Assignment | null {

@@ -35,7 +35,7 @@ export const pulls = sqliteTable("pulls", {
 /** The last response of GET /me, in a single row. */
 export const assignments = sqliteTable("assignments", {
   id: integer("id").primaryKey(),
-  content: text("content", { mode: "json" }).$type<Schemas["Me"]>().notNull(),
+  content: text("content", { mode: "json" }).$type<Schemas["Assignment"]>().notNull(),
 });
 
 /** Server time minus phone time, in a single row. */
