@@ -26,9 +26,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Returns the first of `preferredCodes` that the app has, or the default language. */
-export function selectLanguage(preferredCodes: (string | null)[]): Language {
-  const isLanguage = (code: string | null): code is Language =>
-    LANGUAGE_CODES.some((language) => language === code);
-  return preferredCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
+function isLanguage(code: string | undefined): code is Language {
+  return LANGUAGE_CODES.some((language) => language === code);
+}
+
+/** Returns the first language of `preferredTags` (BCP 47) that the app has, or the default. */
+export function selectLanguage(preferredTags: (string | null)[]): Language {
+  return preferredTags.map((tag) => tag?.split("-")[0]).find(isLanguage) ?? DEFAULT_LANGUAGE;
 }

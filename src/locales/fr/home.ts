@@ -1,1 +1,7 @@
-export const home = {} as const;
+export const home = {
+  welcome: "Bienvenue",
+  greeting: "Bonjour, {{name}}",
+  station: "Bureau {{number}}",
+  shiftFrom: "{{role}} dès {{time}}",
+  shiftUntil: "{{role}} jusqu’à {{time}}",
+} as const;

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormTextField } from "@/components/auth/FormTextField";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { IllustratedState } from "@/components/ui/IllustratedState";
+import { Screen } from "@/components/ui/Screen";
+import { goBack } from "@/components/ui/ScreenHeader";
+import { Text } from "@/components/ui/Text";
+import { useResetForm } from "@/hooks/useAccountForms";
+import { spacing } from "@/theme";
+
+export default function ResetPasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { login = "" } = useLocalSearchParams<{ login?: string }>();
+  const { form, result, submit } = useResetForm(login);
+  const { isSubmitting } = useFormState({ control: form.control });
+
+  if (result === "sent") {
+    return (
+      <Screen footer={<Button label={t("auth.reset.backToSignIn")} onPress={goBack} />}>
+        <IllustratedState
+          scene="mail"
+          badge="success"
+          title={t("auth.reset.sentTitle")}
+          message={t("auth.reset.sentMessage")}
+        >
+          <Banner tone="info" icon="information-circle" title={t("auth.reset.noEmail")} />
+        </IllustratedState>
+      </Screen>
+    );
+  }
+
+  const failure = result === "offline" || result === "tooManyAttempts" ? result : "serverError";
+  return (
+    <Screen title={t("auth.reset.title")} gap={spacing.md}>
+      <Text isMuted>{t("auth.reset.introduction")}</Text>
+      <FormTextField
+        control={form.control}
+        name="login"
+        label={t("auth.login")}
+        invalidMessage={t("auth.loginRequired")}
+        icon="id-card-outline"
+        autoComplete="username"
+        inputMode="email"
+        returnKeyType="send"
+        onSubmitEditing={isSubmitting ? undefined : submit}
+      />
+      {result && (
+        <Banner
+          isAlert
+          tone={failure === "offline" ? "warning" : "danger"}
+          icon={failure === "offline" ? "cloud-offline-outline" : "alert-circle"}
+          title={
+            failure === "offline" ? t("auth.reset.offline") : t(`auth.failures.${failure}.title`)
+          }
+          message={t(`auth.failures.${failure}.message`)}
+        />
+      )}
+      <Button label={t("auth.reset.send")} isLoading={isSubmitting} onPress={submit} />
+      <Text variant="caption" isMuted isCentered>
+        {t("auth.reset.noEmail")}
+      </Text>
+    </Screen>
+  );
+}
