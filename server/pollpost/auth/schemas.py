@@ -6,6 +6,7 @@ from pydantic import Field, StringConstraints
 from pollpost.roster.models import ObserverStatus
 from pollpost.schemas import ApiModel
 
+MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256
 
 Login = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=254)]
@@ -39,6 +40,8 @@ class RefreshResponse(ApiModel):
 class PasswordResetRequest(ApiModel):
     login: Login
     """The observer code or e-mail address, in any case."""
+    language: str | None = Field(default=None, max_length=35)
+    """The language of the mail and the reset page, such as `fr`. The fallback is English."""
 
 
 class Acknowledgement(ApiModel):

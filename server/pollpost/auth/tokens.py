@@ -3,9 +3,11 @@
 import hashlib
 import secrets
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from pollpost.errors import UnauthorizedError
 from pollpost.settings import Settings
@@ -14,9 +16,14 @@ SESSION_TOKEN_LIFETIME = timedelta(days=60)
 _ALGORITHM = "HS256"
 
 
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)
+
+
 def encode_session_token(settings: Settings, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sid": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), _ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> UUID:
@@ -24,7 +31,7 @@ def decode_session_token(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token.encode(errors="replace"),
-            settings.secret_key.get_secret_value(),
+            _load_key(settings.secret_key),
             algorithms=[_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )

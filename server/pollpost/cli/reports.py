@@ -1,3 +1,153 @@
+import asyncio
+import codecs
+import shutil
+from collections.abc import AsyncIterator, Callable
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID
+
+import aiofiles
+import aiofiles.os
 import typer
+from pydantic import TypeAdapter
+from rich.console import Console
+from rich.table import Table
+
+from pollpost.cli.runner import run_command
+from pollpost.reports import export, forms
+from pollpost.reports.staff_schemas import FormExtension, FormPublications
+from pollpost.resources import Resources
 
 app = typer.Typer()
+
+FormKey = Annotated[str, typer.Argument(help="The form's formKey.")]
+CsvOutput = Annotated[Path, typer.Option(dir_okay=False, help="The CSV file to write.")]
+
+
+@app.command()
+def publish_forms(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Create or update the forms in a JSON file, all or nothing."""
+
+    async def publish(resources: Resources) -> None:
+        content = await asyncio.to_thread(file.read_bytes)
+        publications = TypeAdapter(FormPublications).validate_json(
+            content.removeprefix(codecs.BOM_UTF8)
+        )
+        async with resources.create_session() as session:
+            results = await forms.publish_forms(session, publications)
+        for form in results:
+            note = " (withdrawn; see restore-form)" if form.is_withdrawn else ""
+            change = form.change.replace("_", " ")
+            typer.echo(f"{form.form_key}: {change}, version {form.version}{note}")
+
+    run_command(publish)
+
+
+@app.command()
+def list_forms() -> None:
+    """List the forms with their windows, in the election's time zone, and report counts."""
+
+    async def print_forms(resources: Resources) -> None:
+        async with resources.create_session() as session:
+            items = await forms.list_form_progress(session)
+        time_zone = resources.settings.election_time_zone
+        table = Table("Form", "Version", "Opens", "Closes", "Reports", "Withdrawn", box=None)
+        for form in items:
+            table.add_row(
+                form.form_key,
+                str(form.current_version),
+                f"{form.opens_at.astimezone(time_zone):%Y-%m-%d %H:%M}",
+                f"{form.closes_at.astimezone(time_zone):%Y-%m-%d %H:%M}",
+                str(form.report_count),
+                "yes" if form.is_withdrawn else "no",
+            )
+        Console().print(table)
+
+    run_command(print_forms)
+
+
+@app.command()
+def extend_form(
+    form_key: FormKey,
+    closes_at: Annotated[str, typer.Option(help="With an offset: 2027-05-09T21:30+02:00.")],
+) -> None:
+    """Move a form's closing time later."""
+
+    async def extend(resources: Resources) -> None:
+        extension = FormExtension.model_validate({"closesAt": closes_at})
+        async with resources.create_session() as session:
+            await forms.extend_form(session, form_key, extension.closes_at)
+
+    run_command(extend)
+    typer.echo(f"{form_key} closes at {closes_at}.")
+
+
+@app.command()
+def withdraw_form(form_key: FormKey) -> None:
+    """Remove a form from phones. Reports that are already queued are still stored."""
+    _set_form_withdrawn(form_key, is_withdrawn=True)
+    typer.echo(f"Withdrew {form_key}.")
+
+
+@app.command()
+def restore_form(form_key: FormKey) -> None:
+    """Undo withdraw-form."""
+    _set_form_withdrawn(form_key, is_withdrawn=False)
+    typer.echo(f"Restored {form_key}.")
+
+
+@app.command()
+def export_reports(form_key: FormKey, output: CsvOutput) -> None:
+    """Write a form's reports as CSV: one row a report, one column a field."""
+    _write_csv(export.export_reports, form_key, output)
+
+
+@app.command()
+def export_missing_reports(form_key: FormKey, output: CsvOutput) -> None:
+    """Write the active observers who have not reported on a form, with phone numbers, as CSV."""
+    _write_csv(export.export_missing_observers, form_key, output)
+
+
+@app.command()
+def export_photos(
+    form_key: FormKey, output_directory: Annotated[Path, typer.Option(file_okay=False)]
+) -> None:
+    """Copy a form's photos, named by observer code, acknowledgement, field and photo id."""
+
+    async def copy_photos(resources: Resources) -> int:
+        form_id = await _get_form_id(resources, form_key)
+        await aiofiles.os.makedirs(output_directory, exist_ok=True)
+        photo_count = 0
+        async for media_key, file_name in export.list_photo_files(resources, form_id):
+            source_path = resources.media.get_path(media_key)
+            await asyncio.to_thread(shutil.copyfile, source_path, output_directory / file_name)
+            photo_count += 1
+        return photo_count
+
+    typer.echo(f"Photos copied to {output_directory}: {run_command(copy_photos)}")
+
+
+def _set_form_withdrawn(form_key: str, is_withdrawn: bool) -> None:
+    async def update_form(resources: Resources) -> None:
+        async with resources.create_session() as session:
+            await forms.set_form_withdrawn(session, form_key, is_withdrawn)
+
+    run_command(update_form)
+
+
+async def _get_form_id(resources: Resources, form_key: str) -> UUID:
+    async with resources.create_session() as session:
+        return (await forms.get_form(session, form_key)).id
+
+
+def _write_csv(
+    export_csv: Callable[[Resources, UUID], AsyncIterator[str]], form_key: str, output: Path
+) -> None:
+    async def write_file(resources: Resources) -> None:
+        form_id = await _get_form_id(resources, form_key)
+        async with aiofiles.open(output, "w", encoding="utf-8", newline="") as file:
+            async for chunk in export_csv(resources, form_id):
+                await file.write(chunk)
+
+    run_command(write_file)
+    typer.echo(f"Wrote {output}.")

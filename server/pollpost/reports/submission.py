@@ -1,0 +1,121 @@
+"""Receiving a report. This is the election-day hot path, so it uses Core statements built once."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from pollpost.auth.passwords import generate_code
+from pollpost.clock import get_current_time
+from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
+from pollpost.reports.definition import parse_definition
+from pollpost.reports.models import Report, ReportForm, ReportFormVersion
+from pollpost.reports.schemas import ReportReceipt, ReportSubmission
+from pollpost.reports.validation import validate_values
+from pollpost.resources import Resources
+
+GRACE_PERIOD = timedelta(minutes=30)
+
+_SELECT_FORM_VERSION = (
+    select(
+        ReportForm.opens_at,
+        ReportForm.closes_at,
+        ReportForm.is_repeatable,
+        ReportFormVersion.definition,
+    )
+    .join(ReportFormVersion, ReportFormVersion.form_id == ReportForm.id)
+    .where(ReportForm.id == bindparam("form_id"), ReportFormVersion.version == bindparam("version"))
+)
+_INSERT_REPORT = insert(Report).on_conflict_do_nothing(index_elements=[Report.id])
+_SELECT_REPORT = select(Report).where(Report.id == bindparam("id"))
+
+
+async def submit_report(
+    resources: Resources, observer_id: UUID, submission: ReportSubmission
+) -> ReportReceipt:
+    """Store the report once. A repeat returns the first receipt."""
+    async with resources.autocommit_engine.connect() as connection:
+        result = await connection.execute(
+            _SELECT_FORM_VERSION,
+            {"form_id": submission.form_id, "version": submission.form_version},
+        )
+        form = result.first()
+        if form is None:
+            raise InvalidInputError(
+                f"formId {submission.form_id} has no formVersion {submission.form_version}",
+                code="unknown_form",
+            )
+        validation = validate_values(parse_definition(form.definition), submission.values)
+        content = {
+            "form_id": submission.form_id,
+            "form_version": submission.form_version,
+            "station_id": submission.station_id,
+            "answers": validation.answers,
+            "started_at": submission.started_at,
+            "submitted_at": submission.submitted_at,
+        }
+
+        refusal = _check_window(submission, form.opens_at, form.closes_at) or _check_values(
+            validation.errors
+        )
+        if refusal is None:
+            receipt = ReportReceipt(
+                id=submission.id,
+                server_ack=f"{generate_code(4)}-{generate_code(4)}",
+                is_late=submission.submitted_at >= form.closes_at,
+                received_at=get_current_time(),
+            )
+            row = {"observer_id": observer_id, **content, **dict(receipt)}
+            if await _insert_report(connection, row):
+                return receipt
+
+        # A stored report keeps its receipt even if the window has moved since.
+        stored = (await connection.execute(_SELECT_REPORT, {"id": submission.id})).first()
+
+    if stored is None:
+        raise refusal or ConflictError(f"Report {submission.id} was deleted concurrently")
+    if stored.observer_id != observer_id:
+        raise NotFoundError(f"The observer has no report with id {submission.id}")
+    if any(getattr(stored, column) != value for column, value in content.items()):
+        raise ConflictError(f"Report {submission.id} was already received with other content")
+    return ReportReceipt.model_validate(stored)
+
+
+def _check_window(
+    submission: ReportSubmission, opens_at: datetime, closes_at: datetime
+) -> InvalidInputError | None:
+    if get_current_time() < opens_at:
+        return InvalidInputError(f"The form opens at {opens_at.isoformat()}", code="form_not_open")
+    if submission.started_at >= closes_at:
+        return InvalidInputError(
+            f"startedAt is not before closesAt {closes_at.isoformat()}", code="form_closed"
+        )
+    if submission.submitted_at >= closes_at + GRACE_PERIOD:
+        return InvalidInputError(
+            f"submittedAt is not before {(closes_at + GRACE_PERIOD).isoformat()}, "
+            "the end of the grace period",
+            code="form_closed",
+        )
+    return None
+
+
+def _check_values(errors: dict[str, str]) -> InvalidInputError | None:
+    if not errors:
+        return None
+    detail = "\n".join(f"values.{field_id}: {code}" for field_id, code in errors.items())
+    return InvalidInputError(detail, code="invalid_values")
+
+
+async def _insert_report(connection: AsyncConnection, row: dict[str, object]) -> bool:
+    """Return False if the id exists."""
+    try:
+        result = await connection.execute(_INSERT_REPORT, row)
+    except IntegrityError as error:
+        # The form and the observer were just read, which leaves the station's foreign key.
+        raise InvalidInputError(
+            f"No station has stationId {row['station_id']}", code="unknown_station"
+        ) from error
+    return result.rowcount == 1
