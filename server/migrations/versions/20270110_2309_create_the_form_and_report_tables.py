@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "ebafa8d9d7ca"
-down_revision = "782d6f3eb79c"
+down_revision = "8bfa346fcbed"
 
 
 def upgrade() -> None:

@@ -33,9 +33,7 @@ def publish_forms(file: Annotated[Path, typer.Argument(exists=True, dir_okay=Fal
         publications = TypeAdapter(FormPublications).validate_json(
             content.removeprefix(codecs.BOM_UTF8)
         )
-        async with resources.create_session() as session:
-            results = await forms.publish_forms(session, publications)
-        for form in results:
+        for form in await forms.publish_forms(resources, publications):
             note = " (withdrawn; see restore-form)" if form.is_withdrawn else ""
             change = form.change.replace("_", " ")
             typer.echo(f"{form.form_key}: {change}, version {form.version}{note}")
@@ -75,8 +73,7 @@ def extend_form(
 
     async def extend(resources: Resources) -> None:
         extension = FormExtension.model_validate({"closesAt": closes_at})
-        async with resources.create_session() as session:
-            await forms.extend_form(session, form_key, extension.closes_at)
+        await forms.extend_form(resources, form_key, extension.closes_at)
 
     run_command(extend)
     typer.echo(f"{form_key} closes at {closes_at}.")
@@ -85,14 +82,14 @@ def extend_form(
 @app.command()
 def withdraw_form(form_key: FormKey) -> None:
     """Remove a form from phones. Reports that are already queued are still stored."""
-    _set_form_withdrawn(form_key, is_withdrawn=True)
+    run_command(lambda resources: forms.set_form_withdrawn(resources, form_key, is_withdrawn=True))
     typer.echo(f"Withdrew {form_key}.")
 
 
 @app.command()
 def restore_form(form_key: FormKey) -> None:
     """Undo withdraw-form."""
-    _set_form_withdrawn(form_key, is_withdrawn=False)
+    run_command(lambda resources: forms.set_form_withdrawn(resources, form_key, is_withdrawn=False))
     typer.echo(f"Restored {form_key}.")
 
 
@@ -125,14 +122,6 @@ def export_photos(
         return photo_count
 
     typer.echo(f"Photos copied to {output_directory}: {run_command(copy_photos)}")
-
-
-def _set_form_withdrawn(form_key: str, is_withdrawn: bool) -> None:
-    async def update_form(resources: Resources) -> None:
-        async with resources.create_session() as session:
-            await forms.set_form_withdrawn(session, form_key, is_withdrawn)
-
-    run_command(update_form)
 
 
 async def _get_form_id(resources: Resources, form_key: str) -> UUID:

@@ -8,9 +8,19 @@ from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.errors import InvalidInputError, NotFoundError
+from pollpost.events.audience import Audience
+from pollpost.events.publishing import commit_and_publish
+from pollpost.events.schemas import ContentChangedEvent
 from pollpost.reports.definition import FormDefinition, parse_definition
 from pollpost.reports.models import Report, ReportForm, ReportFormVersion
-from pollpost.reports.staff_schemas import FormChange, FormProgress, FormPublication, PublishedForm
+from pollpost.reports.staff_schemas import (
+    FormChange,
+    FormProgress,
+    FormPublication,
+    FormSummary,
+    PublishedForm,
+)
+from pollpost.resources import Resources
 
 # Serialises changes to forms without blocking readers, and so without delaying reports.
 _LOCK_FORMS = text(f"LOCK TABLE {ReportForm.__tablename__} IN SHARE ROW EXCLUSIVE MODE")
@@ -34,34 +44,38 @@ async def list_form_progress(session: AsyncSession) -> list[FormProgress]:
 
 
 async def publish_forms(
-    session: AsyncSession, publications: Sequence[FormPublication]
+    resources: Resources, publications: Sequence[FormPublication]
 ) -> list[PublishedForm]:
     """Create or update each form, all or nothing. Forms that are not listed stay as they are."""
-    await session.execute(_LOCK_FORMS)
-    results = [await _publish_form(session, publication) for publication in publications]
-    await _commit_change(session, any(result.change != "unchanged" for result in results))
+    async with resources.create_session() as session:
+        await session.execute(_LOCK_FORMS)
+        results = [await _publish_form(session, publication) for publication in publications]
+        if any(result.change != "unchanged" for result in results):
+            await _commit_and_notify(resources, session)
     return results
 
 
-async def extend_form(session: AsyncSession, form_key: str, closes_at: datetime) -> ReportForm:
-    await session.execute(_LOCK_FORMS)
-    form = await get_form(session, form_key)
-    _move_closing_time(form, closes_at)
-    await _commit_change(session, session.is_modified(form))
-    return form
+async def extend_form(resources: Resources, form_key: str, closes_at: datetime) -> FormSummary:
+    async with resources.create_session() as session:
+        await session.execute(_LOCK_FORMS)
+        form = await get_form(session, form_key)
+        _move_closing_time(form, closes_at)
+        await _commit_and_notify(resources, session)
+    return FormSummary.model_validate(form)
 
 
 async def set_form_withdrawn(
-    session: AsyncSession, form_key: str, is_withdrawn: bool
-) -> ReportForm:
-    form = await get_form(session, form_key)
-    form.is_withdrawn = is_withdrawn
-    await _commit_change(session, session.is_modified(form))
-    return form
+    resources: Resources, form_key: str, is_withdrawn: bool
+) -> FormSummary:
+    async with resources.create_session() as session:
+        form = await get_form(session, form_key)
+        form.is_withdrawn = is_withdrawn
+        await _commit_and_notify(resources, session)
+    return FormSummary.model_validate(form)
 
 
-async def _commit_change(session: AsyncSession, is_changed: bool) -> None:
-    await session.commit()
+async def _commit_and_notify(resources: Resources, session: AsyncSession) -> None:
+    await commit_and_publish(resources, session, ContentChangedEvent(), Audience(everyone=True))
 
 
 async def _find_form(session: AsyncSession, form_key: str) -> ReportForm | None:

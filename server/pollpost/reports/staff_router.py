@@ -34,30 +34,28 @@ async def list_form_progress(session: DatabaseSession) -> FormProgressList:
 
 @form_router.post("")
 async def publish_forms(
-    body: Annotated[FormPublications, Body()], session: DatabaseSession
+    body: Annotated[FormPublications, Body()], resources: AppResources
 ) -> PublishedFormList:
     """Create or update forms by `formKey`, all or nothing."""
-    return PublishedFormList(items=await forms.publish_forms(session, body))
+    return PublishedFormList(items=await forms.publish_forms(resources, body))
 
 
 @form_router.post("/{formKey}/extend")
 async def extend_form(
-    form_key: FormKey, body: FormExtension, session: DatabaseSession
+    form_key: FormKey, body: FormExtension, resources: AppResources
 ) -> FormSummary:
-    return FormSummary.model_validate(await forms.extend_form(session, form_key, body.closes_at))
+    return await forms.extend_form(resources, form_key, body.closes_at)
 
 
 @form_router.post("/{formKey}/withdraw")
-async def withdraw_form(form_key: FormKey, session: DatabaseSession) -> FormSummary:
+async def withdraw_form(form_key: FormKey, resources: AppResources) -> FormSummary:
     """Remove the form from phones. Reports that are already queued are still stored."""
-    form = await forms.set_form_withdrawn(session, form_key, is_withdrawn=True)
-    return FormSummary.model_validate(form)
+    return await forms.set_form_withdrawn(resources, form_key, is_withdrawn=True)
 
 
 @form_router.post("/{formKey}/restore")
-async def restore_form(form_key: FormKey, session: DatabaseSession) -> FormSummary:
-    form = await forms.set_form_withdrawn(session, form_key, is_withdrawn=False)
-    return FormSummary.model_validate(form)
+async def restore_form(form_key: FormKey, resources: AppResources) -> FormSummary:
+    return await forms.set_form_withdrawn(resources, form_key, is_withdrawn=False)
 
 
 @form_router.get("/{formKey}/reports", response_class=CsvResponse)

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from pollpost.auth.passwords import generate_code
 from pollpost.clock import get_current_time
 from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
+from pollpost.events.publishing import publish_incident
 from pollpost.reports.definition import parse_definition
 from pollpost.reports.models import Report, ReportForm, ReportFormVersion
 from pollpost.reports.schemas import ReportReceipt, ReportSubmission
@@ -70,6 +71,8 @@ async def submit_report(
             )
             row = {"observer_id": observer_id, **content, **dict(receipt)}
             if await _insert_report(connection, row):
+                if form.is_repeatable:
+                    publish_incident(resources, receipt.id)
                 return receipt
 
         # A stored report keeps its receipt even if the window has moved since.

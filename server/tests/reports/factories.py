@@ -28,8 +28,7 @@ def build_form(**properties):
 
 async def publish_form(resources, **properties):
     publication = FormPublication.model_validate(build_form(**properties))
-    async with resources.create_session() as session:
-        [form] = await publish_forms(session, [publication])
+    [form] = await publish_forms(resources, [publication])
     return form
 
 

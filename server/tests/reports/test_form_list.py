@@ -52,17 +52,17 @@ async def test_list_includes_the_earlier_version_that_a_report_uses(
     assert [version["version"] for version in item["earlierVersions"]] == [1]
 
 
-async def test_withdrawn_form_is_omitted(list_forms, form, session):
-    await set_form_withdrawn(session, form.form_key, is_withdrawn=True)
+async def test_withdrawn_form_is_omitted(list_forms, form, resources):
+    await set_form_withdrawn(resources, form.form_key, is_withdrawn=True)
 
     assert await list_forms() == []
 
 
 async def test_withdrawn_form_stays_for_an_observer_who_reported(
-    list_forms, post_report, form, session
+    list_forms, post_report, form, resources
 ):
     await post_report(form)
-    await set_form_withdrawn(session, form.form_key, is_withdrawn=True)
+    await set_form_withdrawn(resources, form.form_key, is_withdrawn=True)
 
     assert [item["isWithdrawn"] for item in await list_forms()] == [True]
 

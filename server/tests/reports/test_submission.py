@@ -154,8 +154,8 @@ async def test_r11_queued_report_keeps_its_version_and_station(
     assert (report.form_version, report.station_id) == (1, observer.station_id)
 
 
-async def test_report_for_a_withdrawn_form_is_stored(post_report, form, session):
-    await set_form_withdrawn(session, form.form_key, is_withdrawn=True)
+async def test_report_for_a_withdrawn_form_is_stored(post_report, form, resources, session):
+    await set_form_withdrawn(resources, form.form_key, is_withdrawn=True)
 
     await post_report(form)
 
