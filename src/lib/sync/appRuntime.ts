@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { DeviceServices } from "@/lib/device/services";
+import { followLanguage } from "@/lib/i18n/followLanguage";
 import { createSettings, type Settings } from "@/lib/session/settings";
 
 import { createSessionManager, type SessionManager } from "./sessionManager";
@@ -35,6 +36,7 @@ function createAppRuntime(services: DeviceServices): AppRuntime {
     }
   }
 
+  followLanguage(services, settings);
   services.network.subscribe(setOnline);
   return { services, settings, session, connectivity, start: () => (startup ??= restoreState()) };
 }
