@@ -4,7 +4,7 @@ import type { ObserverContext, SendHandler } from "@/lib/observer/context";
 
 import { applyScore } from "./progress";
 import { type QuizScore, scoreQuiz } from "./quiz";
-import { getProgress, storeProgress } from "./storage";
+import { deleteDraftAnswers, getProgress, storeProgress } from "./storage";
 import type { Answers, Quiz } from "./types";
 
 export const attemptHandler: SendHandler<Omit<Schemas["QuizAttempt"], "id">> = {
@@ -25,6 +25,7 @@ export function submitAttempt(
   database.transaction(() => {
     const progress = getProgress(database, lessonId);
     storeProgress(database, applyScore(progress, score.scorePercent, score.isPassed));
+    deleteDraftAnswers(database, quiz.id);
     outbox.enqueue(attemptHandler, {
       id: services.createId(),
       payload: { quizId: quiz.id, answers, submittedAt },

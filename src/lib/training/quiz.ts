@@ -15,6 +15,12 @@ export function selectOption(question: Question, selectedIds: string[], id: stri
     : [...selectedIds, id];
 }
 
+/** Returns the index of the first unanswered question, or of the last if all are answered. */
+export function getResumeIndex({ questions }: Quiz, answers: Answers): number {
+  const index = questions.findIndex(({ id }) => !answers[id]?.length);
+  return index === -1 ? questions.length - 1 : index;
+}
+
 function isAnswerCorrect({ correctIds }: Question, selectedIds: string[] = []): boolean {
   return (
     selectedIds.length === correctIds.length && correctIds.every((id) => selectedIds.includes(id))

@@ -1,11 +1,11 @@
 import { eq, type SQL } from "drizzle-orm";
 
 import type { Schemas } from "@/lib/api/types";
-import { lessonProgress, lessons } from "@/lib/db/schema/training";
+import { lessonProgress, lessons, quizDrafts } from "@/lib/db/schema/training";
 import type { Database } from "@/lib/device/database";
 
 import { createEmptyProgress, mergeProgress } from "./progress";
-import type { Lesson, Progress } from "./types";
+import type { Answers, Lesson, Progress } from "./types";
 
 /** Lists the lessons in course order. */
 export function listLessons(database: Database, condition?: SQL): Lesson[] {
@@ -49,7 +49,26 @@ export function replaceLessons(database: Database, items: Schemas["Lesson"][]): 
   }
 }
 
+export function getDraftAnswers(database: Database, quizId: string): Answers {
+  return (
+    database.select().from(quizDrafts).where(eq(quizDrafts.quizId, quizId)).get()?.answers ?? {}
+  );
+}
+
+export function storeDraftAnswers(database: Database, quizId: string, answers: Answers): void {
+  database
+    .insert(quizDrafts)
+    .values({ quizId, answers })
+    .onConflictDoUpdate({ target: quizDrafts.quizId, set: { answers } })
+    .run();
+}
+
+export function deleteDraftAnswers(database: Database, quizId: string): void {
+  database.delete(quizDrafts).where(eq(quizDrafts.quizId, quizId)).run();
+}
+
 export function deleteTraining(database: Database): void {
+  database.delete(quizDrafts).run();
   database.delete(lessons).run();
   database.delete(lessonProgress).run();
 }

@@ -1,1 +1,106 @@
-export const training = {} as const;
+export const training = {
+  title: "Training",
+  subtitle: "Learn at your own pace",
+  offline: "Offline. Videos need internet; quizzes work.",
+  progress: "Training progress",
+  about: "About this lesson",
+  tile: {
+    done: "{{doneCount}} of {{lessonCount}} done",
+  },
+  empty: {
+    title: "No lessons yet",
+    message: "Lessons appear here when your organisation publishes them.",
+  },
+  summary: {
+    upNext: "Up next",
+    allDone: "Training complete",
+    ready: "Well done",
+    done_one: "{{doneCount}} of {{count}} lesson done",
+    done_other: "{{doneCount}} of {{count}} lessons done",
+  },
+  states: {
+    locked: "Locked · Finish the lesson above first",
+    available: "Ready to start · {{minutes}} min",
+    inProgress_one: "Started · {{count}} min left",
+    inProgress_other: "Started · {{count}} min left",
+    quizWaiting: "Watched · Quiz waiting",
+    done: "Done · {{minutes}} min",
+    passed: "Done · Quiz {{percent}}%",
+  },
+  actions: {
+    startLesson: "Start lesson",
+    continueLesson: "Continue lesson",
+    takeQuiz: "Take the quiz",
+    retakeQuiz: "Take the quiz again",
+    nextLesson: "Next lesson",
+    watchAgain: "Watch the lesson again",
+    backToTraining: "Back to training",
+  },
+  player: {
+    play: "Play",
+    pause: "Pause",
+    rewind: "Back {{seconds}} seconds",
+    forward: "Forward {{seconds}} seconds",
+    position: "Position in the video",
+    buffering: "Loading the video",
+    resumed: "Continues at {{time}}, where you stopped",
+    failedTitle: "The video cannot play",
+    failedMessage: "Check your signal and try again. Your place is saved.",
+    offlineMessage: "Connect to the internet to watch it. Your place is saved.",
+    alarmTitle: "Paused for your alarm",
+    alarmMessage:
+      "A video would stop the alarm’s sound recording. Continue when the alarm has ended.",
+  },
+  steps: {
+    watch: "Watch the video",
+    watched: "{{percent}}% watched",
+    viewed: "Video watched",
+    quiz: "Pass the quiz",
+    quizLocked: "Locked until you have watched {{percent}}%",
+    quizOpen_one: "{{count}} question · Pass mark {{percent}}%",
+    quizOpen_other: "{{count}} questions · Pass mark {{percent}}%",
+    quizPassed: "Passed · Best score {{percent}}%",
+  },
+  quiz: {
+    passMark: "Pass mark {{percent}}%",
+    position: "Question {{number}} of {{total}}",
+    chooseOne: "Choose one answer",
+    chooseAll: "Choose all that apply",
+    previous: "Back to the previous question",
+    next: "Next",
+    finish: "See my score",
+  },
+  result: {
+    score: "Your score",
+    correct_one: "{{count}} of {{total}} correct",
+    correct_other: "{{count}} of {{total}} correct",
+    best: "Your best score, {{percent}}%, still counts",
+    review: "Worth another look",
+    passed: {
+      title: "You passed",
+      message: "This lesson is done.",
+    },
+    failed: {
+      title: "Not passed this time",
+      message: "Try as often as you like.",
+    },
+  },
+  saveFailed: {
+    title: "Not saved",
+    message: "Free up some space on this phone to keep your progress.",
+  },
+  unavailable: {
+    missing: {
+      title: "This is no longer in your training",
+      message: "Your organisation has changed the lessons. Go back to see the current ones.",
+    },
+    locked: {
+      title: "This lesson is locked",
+      message: "Finish the lessons before it first.",
+    },
+    quizLocked: {
+      title: "This quiz is locked",
+      message: "Watch the lesson first.",
+    },
+  },
+} as const;

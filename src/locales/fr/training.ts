@@ -1,1 +1,107 @@
-export const training = {} as const;
+export const training = {
+  title: "Formation",
+  subtitle: "Apprenez à votre rythme",
+  offline: "Hors ligne. Les quiz fonctionnent, pas les vidéos.",
+  progress: "Progression de la formation",
+  about: "À propos de cette leçon",
+  tile: {
+    done: "{{doneCount}} sur {{lessonCount}}",
+  },
+  empty: {
+    title: "Aucune leçon",
+    message: "Les leçons apparaîtront ici dès que votre organisation les publiera.",
+  },
+  summary: {
+    upNext: "À suivre",
+    allDone: "Formation terminée",
+    ready: "Bravo",
+    done_one: "Leçon terminée\u00A0: {{doneCount}} sur {{count}}",
+    done_other: "Leçons terminées\u00A0: {{doneCount}} sur {{count}}",
+  },
+  states: {
+    locked: "Verrouillée · Terminez la leçon précédente",
+    available: "Disponible · {{minutes}} min",
+    inProgress_one: "Commencée · {{count}} min restante",
+    inProgress_other: "Commencée · {{count}} min restantes",
+    quizWaiting: "Vue · Quiz à faire",
+    done: "Terminée · {{minutes}} min",
+    passed: "Terminée · Quiz {{percent}}\u00A0%",
+  },
+  actions: {
+    startLesson: "Commencer la leçon",
+    continueLesson: "Reprendre la leçon",
+    takeQuiz: "Faire le quiz",
+    retakeQuiz: "Refaire le quiz",
+    nextLesson: "Leçon suivante",
+    watchAgain: "Revoir la leçon",
+    backToTraining: "Retour à la formation",
+  },
+  player: {
+    play: "Lire",
+    pause: "Pause",
+    rewind: "Reculer de {{seconds}} secondes",
+    forward: "Avancer de {{seconds}} secondes",
+    position: "Position dans la vidéo",
+    buffering: "Chargement de la vidéo",
+    resumed: "Reprise à {{time}}, là où vous en étiez",
+    failedTitle: "Lecture impossible",
+    failedMessage: "Vérifiez votre réseau et réessayez. Votre progression est enregistrée.",
+    offlineMessage:
+      "Connectez-vous à internet pour la regarder. Votre progression est enregistrée.",
+    alarmTitle: "En pause pendant l’alerte",
+    alarmMessage:
+      "Une vidéo couperait l’enregistrement du son. Reprenez quand l’alerte sera terminée.",
+  },
+  steps: {
+    watch: "Regarder la vidéo",
+    watched: "Vue à {{percent}}\u00A0%",
+    viewed: "Vidéo regardée",
+    quiz: "Réussir le quiz",
+    quizLocked: "Disponible après {{percent}}\u00A0% de la vidéo",
+    quizOpen_one: "{{count}} question · Seuil de {{percent}}\u00A0%",
+    quizOpen_other: "{{count}} questions · Seuil de {{percent}}\u00A0%",
+    quizPassed: "Réussi · Meilleur score {{percent}}\u00A0%",
+  },
+  quiz: {
+    passMark: "Seuil de réussite {{percent}}\u00A0%",
+    position: "Question {{number}} sur {{total}}",
+    chooseOne: "Choisissez une réponse",
+    chooseAll: "Cochez toutes les bonnes réponses",
+    previous: "Retour à la question précédente",
+    next: "Suivant",
+    finish: "Voir mon score",
+  },
+  result: {
+    score: "Votre score",
+    correct_one: "{{count}} bonne réponse sur {{total}}",
+    correct_other: "{{count}} bonnes réponses sur {{total}}",
+    best: "Votre meilleur score, {{percent}}\u00A0%, est conservé",
+    review: "À revoir",
+    passed: {
+      title: "Quiz réussi",
+      message: "Cette leçon est terminée.",
+    },
+    failed: {
+      title: "Pas réussi cette fois",
+      message: "Réessayez autant que vous voulez.",
+    },
+  },
+  saveFailed: {
+    title: "Non enregistré",
+    message: "Libérez de l’espace sur ce téléphone pour garder votre progression.",
+  },
+  unavailable: {
+    missing: {
+      title: "Ceci n’est plus dans votre formation",
+      message: "Votre organisation a modifié les leçons. Revenez à la liste pour les voir.",
+    },
+    locked: {
+      title: "Cette leçon est verrouillée",
+      message: "Terminez d’abord les leçons précédentes.",
+    },
+    quizLocked: {
+      title: "Ce quiz est verrouillé",
+      message: "Regardez d’abord la leçon.",
+    },
+  },
+} as const;

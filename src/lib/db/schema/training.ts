@@ -25,3 +25,9 @@ export const lessonProgress = sqliteTable("lesson_progress", {
   bestScorePercent: integer("best_score_percent"),
   isQuizPassed: integer("is_quiz_passed", { mode: "boolean" }).notNull(),
 });
+
+/** The answers of a quiz that was begun and not finished. */
+export const quizDrafts = sqliteTable("quiz_drafts", {
+  quizId: text("quiz_id").primaryKey(),
+  answers: text("answers", { mode: "json" }).$type<Schemas["QuizAttempt"]["answers"]>().notNull(),
+});

@@ -67,3 +67,8 @@ CREATE TABLE `lessons` (
 	`duration_sec` integer NOT NULL,
 	`quiz` text
 );
+--> statement-breakpoint
+CREATE TABLE `quiz_drafts` (
+	`quiz_id` text PRIMARY KEY NOT NULL,
+	`answers` text NOT NULL
+);

@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { usePackageStatus } from "@/hooks/usePackage";
+import { spacing } from "@/theme";
+
+const STATE_CHIPS = {
+  pending: { icon: "scan", tone: "warning" },
+  refused: { icon: "alert-circle", tone: "danger" },
+  confirmed: { icon: "checkmark-circle", tone: "success" },
+} as const;
+
+export function PackageTile(): ReactNode {
+  const { t } = useTranslation();
+  const { state } = usePackageStatus();
+  const title = t("station.package.tile");
+  const stateLabel = t(`station.package.states.${state}`);
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={title}
+        accessibilityLabel={`${title}, ${stateLabel}`}
+        leading={<IconTile icon="cube-outline" />}
+        trailing={<StatusChip label={stateLabel} {...STATE_CHIPS[state]} />}
+        onPress={() => router.push("/package")}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0, paddingHorizontal: spacing.sm } });
