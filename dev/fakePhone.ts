@@ -37,6 +37,8 @@ export interface FakePhone {
   kill(): void;
   /** Kills the app and erases its data. As on iOS, the keychain survives. */
   uninstall(): void;
+  /** Copies the open databases to `disk`, as a kill does. */
+  flushDatabases(): void;
   /** Whether a real request is in progress. One that the fake network holds does not count. */
   hasPendingIo(): boolean;
 }
@@ -108,6 +110,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
       for (const storage of [disk.databases, disk.files, disk.settingsStorage]) storage.clear();
       state.setState({ locationTask: null, shownNotifications: [], scheduledNotifications: [] });
     },
+    flushDatabases: () => running?.app.flushDatabases(),
     hasPendingIo: () => pendingIoCount > 0,
   };
 }

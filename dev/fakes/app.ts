@@ -36,6 +36,7 @@ export interface Host {
   createFileUri?(bytes: Uint8Array): string;
   /** Resolves to the JPEG that the camera sees. */
   drawPhoto?(): Promise<Uint8Array>;
+  onDatabaseWrite?(): void;
 }
 
 /** The running app's services, and the controls that end with its process. */
@@ -72,7 +73,7 @@ export function createFakeApp(
   } = host;
   const { getState } = process.state;
   const files = createFakeFiles(process, disk.files, createFileUri);
-  const databases = createFakeDatabases(process, host.sqlJs, disk.databases);
+  const databases = createFakeDatabases(process, host.sqlJs, disk.databases, host.onDatabaseWrite);
   const audio = createFakeAudioRecorder(process, disk.files);
   const scheduler = createFakeScheduler(process, () => audio.getStatus() === "recording");
   const camera = createFakeCamera(process, files, drawPhoto);

@@ -19,6 +19,7 @@ export function createFakeDatabases(
   process: FakeProcess,
   sqlJs: SqlJsStatic,
   files: Map<string, Uint8Array>,
+  onWrite?: () => void,
 ): FakeDatabases {
   const connections = new Map<string, Connection>();
 
@@ -27,13 +28,17 @@ export function createFakeDatabases(
     connection.run(`PRAGMA foreign_keys = ON; PRAGMA query_only = ${isStorageFull}`);
   }
 
+  function logQuery(sql: string): void {
+    if (!sql.startsWith("select")) onWrite?.();
+  }
+
   async function open(observerId: string): Promise<Database> {
     // sql.js writes into the array that it is given, and the disk's copy must not change.
     const connection =
       connections.get(observerId) ?? new sqlJs.Database(files.get(observerId)?.slice());
     connections.set(observerId, connection);
     applyPragmas(connection);
-    const database: Database = drizzle(connection);
+    const database: Database = drizzle(connection, { logger: { logQuery } });
     // This migrator reads bundled SQL, and works with any synchronous driver.
     await migrate(database as ExpoSQLiteDatabase, migrations);
     return database;

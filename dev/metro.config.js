@@ -1,0 +1,10 @@
+/* global __dirname */
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("wasm");
+config.resolver.sourceExts.push("sql");
+
+module.exports = config;
