@@ -1,7 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
-import { createInstance } from "i18next";
 
-import { catalogues } from "@/locales";
+import { i18n } from "@/lib/i18n/i18n";
 import { startServerProcess } from "@tests/support/serverProcess";
 import { resetTestServer, type TestServer } from "@tests/support/testServer";
 
@@ -17,15 +16,8 @@ export { seededObserver } from "./phoneDriver";
 /** Chromium logs every 4xx response, and the app expects some. */
 const CLIENT_ERROR_LOG = /^Failed to load resource: .* status of 4\d\d/;
 
-const i18n = createInstance();
-void i18n.init({
-  lng: display.language,
-  resources: { [display.language]: { translation: catalogues[display.language] } },
-  interpolation: { escapeValue: false },
-});
-
 /** The app's text in the language of this run, so that one test serves both displays. */
-export const t = i18n.t;
+export const t = i18n.getFixedT(display.language);
 
 interface TestFixtures {
   /** An empty server. */
