@@ -18,7 +18,10 @@ async function downloadVideo(phone: FakePhone, props: LessonPlayerProps): Promis
   return response.blob();
 }
 
-export function LessonVideo({ phone, ...props }: LessonPlayerProps & { phone: FakePhone }): ReactNode {
+export function LessonVideo({
+  phone,
+  ...props
+}: LessonPlayerProps & { phone: FakePhone }): ReactNode {
   const [video, setVideo] = useState<HTMLVideoElement | null>(null);
   const [sourceUrl, setSourceUrl] = useState<string>();
 

@@ -35,7 +35,13 @@ function drawTable(canvas: Canvas, rows: string[][], top: number): void {
     canvas.fillStyle = PRINT_COLOR;
     drawText(canvas, label, SHEET.margin + 20, y + 46, "29px serif");
     canvas.fillStyle = PEN_COLOR;
-    drawText(canvas, value, SHEET.margin + width - 150 + (index % 3) * 9, y + 52, "italic 44px cursive");
+    drawText(
+      canvas,
+      value,
+      SHEET.margin + width - 150 + (index % 3) * 9,
+      y + 52,
+      "italic 44px cursive",
+    );
   });
 }
 

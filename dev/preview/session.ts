@@ -70,7 +70,8 @@ async function createPersistentPhone(apiUrl: string): Promise<FakePhone> {
 
 export async function startPreviewSession(): Promise<PreviewSession> {
   const apiUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev");
+  if (!apiUrl)
+    throw new Error("EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev");
   const phone = await createPersistentPhone(apiUrl);
   const services = phone.launch();
   const runtime = getAppRuntime({ ...services, views: createPreviewViews(phone) });

@@ -35,12 +35,10 @@ export function ControlPanel({ session, onShutDown }: ControlPanelProps): ReactN
   const { phone } = session;
   const state = useStore(phone.state);
 
-  const signInActions = logins.observers.map(
-    ({ fullName, observerCode, password }): Action => ({
-      label: `${fullName.split(" ")[0]} · ${observerCode}`,
-      run: () => session.signIn({ login: observerCode, password }),
-    }),
-  );
+  const signInActions = logins.observers.map(({ fullName, observerCode, password }): Action => ({
+    label: `${fullName.split(" ")[0]} · ${observerCode}`,
+    run: () => session.signIn({ login: observerCode, password }),
+  }));
   const processActions: Action[] = [
     { label: "Kill and restart", run: () => session.shutDown().then(onShutDown) },
     { label: "Reinstall", run: () => session.erase().then(onShutDown) },

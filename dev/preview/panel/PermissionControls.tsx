@@ -30,7 +30,10 @@ export function PermissionControls({ phone }: { phone: FakePhone }): ReactNode {
       {PERMISSIONS.map(([name, label]) => (
         <label key={name} className="setting">
           {label}
-          <select value={permissions[name]} onChange={(event) => setStatus(name, event.target.value)}>
+          <select
+            value={permissions[name]}
+            onChange={(event) => setStatus(name, event.target.value)}
+          >
             {STATUSES.map((status) => (
               <option key={status}>{status}</option>
             ))}

@@ -24,9 +24,10 @@ export class PhoneDriver {
   }
 
   /** Signs in without the form and the first-run Permissions check, and waits for the first sync. */
-  async signIn(
-    { observerCode, password }: { observerCode: string; password: string } = seededObserver,
-  ): Promise<void> {
+  async signIn({
+    observerCode,
+    password,
+  }: { observerCode: string; password: string } = seededObserver): Promise<void> {
     await this.page.evaluate(
       async (credentials) => {
         await window.preview!.runtime.settings.update({ hasSeenPermissions: true });

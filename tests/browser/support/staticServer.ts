@@ -12,7 +12,9 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 /** Serves `directory` on a free loopback port. A path that is not a file gets index.html. */
-export async function startStaticServer(directory: string): Promise<{ url: string; server: Server }> {
+export async function startStaticServer(
+  directory: string,
+): Promise<{ url: string; server: Server }> {
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url ?? "/", "http://127.0.0.1");
     const requestedPath = path.join(directory, pathname);
