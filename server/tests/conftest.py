@@ -15,6 +15,7 @@ from pollpost.metadata import metadata
 from pollpost.settings import Settings
 from tests import factories
 from tests.databases import REDIS_URL, create_temporary_database, execute_statement
+from tests.mail_sink import MailSink
 from tests.processes import build_environment, wait_until
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -108,6 +109,12 @@ def run_cli(settings):
         )
 
     return run_cli
+
+
+@pytest.fixture
+def mail_sink():
+    with MailSink() as sink:
+        yield sink
 
 
 @pytest.fixture
