@@ -25,7 +25,7 @@ class ObserverDelivery(BaseModel):
     session_ids: list[UUID]
 
 
-class StaffSignal(BaseModel):
+class StaffSignal(BaseModel, frozen=True):
     """Holds only an id, so no location passes through Redis."""
 
     kind: Literal["alarm", "incident"]

@@ -9,7 +9,7 @@ from pollpost.sos.schemas import AlarmState
 from pollpost.tracking.staff_schemas import ObserverContact, StoredPoint
 
 
-class AlarmStation(ApiModel):
+class StationAddress(ApiModel):
     number: str
     name: str
     address_text: str
@@ -21,7 +21,7 @@ class AlarmSummary(ApiModel):
     state: AlarmState
     """The state on the phone. An alarm that the observer stopped is still open."""
     observer: ObserverContact
-    station: AlarmStation
+    station: StationAddress
     started_at: datetime
     received_at: datetime
     ended_at: datetime | None

@@ -3,11 +3,11 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, Text, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.clock import get_current_time
-from pollpost.errors import NotFoundError
+from pollpost.errors import InvalidInputError, NotFoundError
 from pollpost.events.audience import Audience
 from pollpost.events.publishing import commit_and_publish, publish_alarm_change
 from pollpost.events.schemas import SosResolvedEvent
@@ -21,6 +21,7 @@ from pollpost.tracking.access_log import record_access
 from pollpost.tracking.models import AccessAction, LocationPoint
 from pollpost.tracking.points import build_latest_point_alias
 
+SHORT_ID_LENGTH = 8
 IS_OPEN = SosAlarm.closed_at.is_(None)
 
 
@@ -79,6 +80,16 @@ async def resolve_alarm(
         ended_at=alarm.ended_at,
         resolved_by=alarm.resolved_by,
     )
+
+
+async def get_alarm_id_by_prefix(session: AsyncSession, prefix: str) -> UUID:
+    has_prefix = SosAlarm.id.cast(Text).istartswith(prefix, autoescape=True)
+    alarm_ids = (await session.scalars(select(SosAlarm.id).where(has_prefix))).all()
+    if len(prefix) < SHORT_ID_LENGTH or len(alarm_ids) > 1:
+        raise InvalidInputError(f"The alarm id {prefix!r} is too short; give more characters")
+    if not alarm_ids:
+        raise NotFoundError(f"No alarm has the id {prefix}")
+    return alarm_ids[0]
 
 
 async def list_clips(session: AsyncSession, alarm_id: UUID) -> Sequence[EvidenceClip]:
