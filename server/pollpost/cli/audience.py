@@ -3,6 +3,9 @@
 from typing import Annotated
 
 import typer
+from pydantic import ValidationError
+
+from pollpost.events.audience import Audience
 
 _PANEL = "Audience: --everyone, --municipality or --observer-code"
 
@@ -23,3 +26,25 @@ ObserverCodesOption = Annotated[
     list[str] | None,
     typer.Option("--observer-code", help="One observer. Repeatable.", rich_help_panel=_PANEL),
 ]
+
+
+def parse_audience(
+    everyone: bool | None,
+    municipality: str | None,
+    region: str | None,
+    station_number: str | None,
+    observer_codes: list[str] | None,
+) -> Audience:
+    try:
+        return Audience(
+            everyone=everyone,
+            municipality=municipality,
+            region=region,
+            station_number=station_number,
+            observer_codes=observer_codes,
+        )
+    except ValidationError as error:
+        raise typer.BadParameter(
+            "give exactly one of --everyone, --municipality and --observer-code; "
+            "--region and --station-number need --municipality"
+        ) from error

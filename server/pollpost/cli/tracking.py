@@ -13,6 +13,7 @@ from pollpost.cli.audience import (
     ObserverCodesOption,
     RegionOption,
     StationNumberOption,
+    parse_audience,
 )
 from pollpost.cli.runner import exit_with_error, run_command
 from pollpost.cli.terminal import (
@@ -22,13 +23,11 @@ from pollpost.cli.terminal import (
     get_operator_name,
 )
 from pollpost.clock import get_current_time
-from pollpost.events.audience import Audience
 from pollpost.resources import Resources
 from pollpost.tracking import location_requests, staff_service
 from pollpost.tracking.schemas import DEFAULT_INTERVAL_SEC, LocationRequestStatus
 from pollpost.tracking.staff_schemas import (
     LocationRequestDetail,
-    LocationRequestInput,
     StoredPoint,
     TrackingSwitch,
 )
@@ -63,16 +62,11 @@ def switch_tracking(
     ] = DEFAULT_TRACKING_DURATION // HOUR,
 ) -> None:
     """Turn location tracking on or off for an audience."""
+    audience = parse_audience(everyone, municipality, region, station_number, observer_codes)
 
     async def apply_switch(resources: Resources) -> None:
         switch = TrackingSwitch(
-            audience=Audience(
-                everyone=everyone,
-                municipality=municipality,
-                region=region,
-                station_number=station_number,
-                observer_codes=observer_codes,
-            ),
+            audience=audience,
             enabled=state is SwitchState.ON,
             interval_sec=interval_sec,
             ends_at=get_current_time() + hours * HOUR,
@@ -96,12 +90,11 @@ def request_location(
     """Ask an observer's phone for its current location, and wait for the answer."""
 
     async def send_request(resources: Resources) -> LocationRequestDetail:
-        code = LocationRequestInput(observer_code=observer_code).observer_code
         async with resources.create_session() as session:
             request = await location_requests.create_request(
-                resources, session, get_operator_name(), code
+                resources, session, get_operator_name(), observer_code
             )
-        typer.echo(f"Waiting up to {timeout_sec} s for the phone of {code}.", err=True)
+        typer.echo(f"Waiting up to {timeout_sec} s for the phone of {observer_code}.", err=True)
         with suppress(TimeoutError):
             return await asyncio.wait_for(_wait_for_answer(resources, request.id), timeout_sec)
         return request
@@ -123,16 +116,17 @@ def list_points(observer_code: ObserverCodeArgument) -> None:
     """List an observer's stored locations, oldest first."""
 
     async def print_points(resources: Resources) -> None:
-        code = LocationRequestInput(observer_code=observer_code).observer_code
         async with resources.create_session() as session:
-            rows = await staff_service.list_observer_points(session, get_operator_name(), code)
+            rows = await staff_service.list_observer_points(
+                session, get_operator_name(), observer_code
+            )
         for point in map(StoredPoint.model_validate, rows):
             time = format_time(point.captured_at, resources.settings.election_time_zone)
             typer.echo(
                 f"{time}\t{point.reason}\t{format_coordinates(point)}\t{format_point_quality(point)}"
             )
         if not rows:
-            typer.echo(f"No location of {code} is stored.", err=True)
+            typer.echo(f"No location of {observer_code} is stored.", err=True)
 
     run_command(print_points)
 

@@ -3,13 +3,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, literal, select, update
+from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
 from pollpost.clock import get_current_time
 from pollpost.devices.schemas import Device
 from pollpost.roster.models import Observer, ObserverStatus
+from pollpost.roster.queries import match_any
 
 
 async def update_device(session: AsyncSession, session_id: UUID, device: Device) -> None:
@@ -43,6 +44,6 @@ def build_valid_session_filter() -> ColumnElement[bool]:
 async def filter_valid_session_ids(
     session: AsyncSession, session_ids: Collection[UUID]
 ) -> set[UUID]:
-    is_listed = ObserverSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
+    is_listed = match_any(ObserverSession.id, session_ids)
     statement = select(ObserverSession.id).join(Observer)
     return set(await session.scalars(statement.where(is_listed, build_valid_session_filter())))

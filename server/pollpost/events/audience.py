@@ -4,11 +4,12 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, any_, func, literal, select, true
+from sqlalchemy import ColumnElement, Select, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.errors import MAX_LISTED_PROBLEM_COUNT, InvalidInputError
 from pollpost.roster.models import Observer, Station
+from pollpost.roster.queries import match_any
 from pollpost.schemas import StaffInputModel
 
 MAX_OBSERVER_CODE_COUNT = 50_000
@@ -48,8 +49,7 @@ def select_observer_ids(audience: Audience) -> Select[UUID]:
 
 def build_observer_filter(audience: Audience) -> ColumnElement[bool]:
     if audience.observer_codes:
-        # One array parameter: IN would exceed PostgreSQL's limit of 32,767 parameters.
-        return Observer.observer_code == any_(literal(audience.observer_codes, ARRAY(Text)))
+        return match_any(Observer.observer_code, audience.observer_codes)
     if audience.municipality:
         station_ids = select(Station.id).where(*_build_station_filters(audience)).correlate(None)
         return Observer.station_id.in_(station_ids)

@@ -6,6 +6,8 @@ from typing import Any
 
 logger = logging.getLogger(__name__)
 
+CANCELLATION_TIMEOUT_SEC = 1
+
 
 @asynccontextmanager
 async def run_in_background(*coroutines: Coroutine[Any, Any, object]) -> AsyncIterator[None]:
@@ -19,9 +21,11 @@ async def run_in_background(*coroutines: Coroutine[Any, Any, object]) -> AsyncIt
     try:
         yield
     finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)
+        # Python 3.11's wait_for, which redis-py uses, can swallow a cancellation.
+        while not all(task.done() for task in tasks):
+            for task in tasks:
+                task.cancel()
+            await asyncio.wait(tasks, timeout=CANCELLATION_TIMEOUT_SEC)
 
 
 def _log_failure(task: asyncio.Task[object]) -> None:

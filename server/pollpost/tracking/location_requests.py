@@ -13,12 +13,12 @@ from pollpost.events.publishing import commit_and_publish
 from pollpost.events.schemas import LocationRequestEvent
 from pollpost.resources import Resources
 from pollpost.roster.models import Observer, ObserverStatus
+from pollpost.roster.queries import get_observer_by_code
 from pollpost.tracking.access_log import record_access
 from pollpost.tracking.models import AccessAction, LocationPoint, LocationRequest, PointReason
 from pollpost.tracking.points import insert_points
 from pollpost.tracking.schemas import LocationAnswer, LocationRequestStatus
 from pollpost.tracking.staff_schemas import LocationRequestDetail
-from pollpost.tracking.staff_service import get_observer_by_code
 
 REQUEST_LIFETIME = timedelta(minutes=30)
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
 from pollpost.clock import get_current_time
-from pollpost.errors import InvalidInputError, NotFoundError
+from pollpost.errors import InvalidInputError
 from pollpost.events.audience import (
     Audience,
     build_observer_filter,
@@ -20,6 +20,7 @@ from pollpost.events.publishing import commit_and_publish
 from pollpost.events.schemas import TrackingChangedEvent
 from pollpost.resources import Resources
 from pollpost.roster.models import Observer
+from pollpost.roster.queries import get_observer_by_code
 from pollpost.tracking.access_log import record_access
 from pollpost.tracking.models import AccessAction, LocationPoint, TrackingSession
 from pollpost.tracking.points import build_latest_point_alias
@@ -98,13 +99,6 @@ async def list_observer_points(
     )
     statement = select(LocationPoint).filter_by(observer_id=observer.id)
     return (await session.scalars(statement.order_by(LocationPoint.captured_at))).all()
-
-
-async def get_observer_by_code(session: AsyncSession, observer_code: str) -> Observer:
-    observer = await session.scalar(select(Observer).filter_by(observer_code=observer_code))
-    if observer is None:
-        raise NotFoundError(f"No observer has the code {observer_code!r}")
-    return observer
 
 
 def _choose_end_time(requested_time: datetime | None, now: datetime) -> datetime:
