@@ -27,7 +27,7 @@ function createAcceptanceProject(platform) {
     ...createNativeProject(platform, platform, ["<rootDir>/tests/acceptance/**/*.test.tsx"]),
     ...realServer,
     testEnvironment: "<rootDir>/tests/support/nativeEnvironment.js",
-    setupFiles: ["<rootDir>/tests/support/nativeMocks.js"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.js"],
   };
 }
 
