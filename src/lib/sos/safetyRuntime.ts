@@ -1,7 +1,38 @@
+import type { LocationFix } from "@/lib/device/location";
+import { logError, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAccess, getAccessStore, refreshAccess } from "@/lib/permissions/access";
+import { startDeviceReports } from "@/lib/push/deviceReport";
+import { startEventListener } from "@/lib/push/eventListener";
+import { loadLastKnownFix, storeFix } from "@/lib/tracking/fixes";
+import { listOpenRequestIds } from "@/lib/tracking/locationRequests";
+import { createLocationUpdates, type LocationDemand } from "@/lib/tracking/locationUpdates";
+import { updateOpenAppNotification } from "@/lib/tracking/openAppNotification";
+import { hasElapsed } from "@/lib/tracking/throttle";
+import { storeTrackingPoint } from "@/lib/tracking/trackingPoints";
+import {
+  disableTracking,
+  getTrackingState,
+  getTrackingStore,
+  isTrackingOn,
+} from "@/lib/tracking/trackingState";
+
+import { abandonAlarm } from "./alarm";
+import { getAlarmStore, getRunningAlarm } from "./alarmState";
+import { type Capture, processAlarmTick } from "./alarmTick";
+import { createAudioCapture } from "./audioCapture";
+import { POINT_INTERVAL_MS } from "./rules";
+import { pollAlarmStatus } from "./statusPoll";
+import { getUrgentQueue } from "./urgentQueue";
+import { createVideoCapture } from "./videoCapture";
+
+const ALARM_TICK_INTERVAL_MS = 1_000;
+const TRACKING_TICK_INTERVAL_MS = 10_000;
+/** Location can be switched on or off from the notification shade, with the app in front. */
+const ACCESS_REFRESH_INTERVAL_MS = 10_000;
 
 /** SOS, tracking and push for one observer. It runs outside React. */
-export interface SafetyRuntime {
+export interface SafetyRuntime extends Capture {
   isAlarmRunning(): boolean;
   /** Does whatever is due. Background tasks await it. */
   processTick(): Promise<void>;
@@ -9,6 +40,111 @@ export interface SafetyRuntime {
   stop(): Promise<void>;
 }
 
-export function startSafetyRuntime(_context: ObserverContext): SafetyRuntime {
-  return { isAlarmRunning: () => false, processTick: async () => {}, stop: async () => {} };
+function getLocationDemand(context: ObserverContext): LocationDemand | null {
+  if (getRunningAlarm(context)) return { purpose: "sos", intervalMs: POINT_INTERVAL_MS };
+  if (!isTrackingOn(context)) return null;
+  return { purpose: "tracking", intervalMs: getTrackingState(context).session.intervalSec * 1000 };
+}
+
+function getTickIntervalMs(context: ObserverContext): number | null {
+  if (getRunningAlarm(context) || !getUrgentQueue(context).isEmpty()) return ALARM_TICK_INTERVAL_MS;
+  const isLocating = isTrackingOn(context) || listOpenRequestIds(context).length > 0;
+  return isLocating ? TRACKING_TICK_INTERVAL_MS : null;
+}
+
+export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
+  const { clock, lifecycle, location, network } = context.services;
+  let isStopped = false;
+  let timer: { intervalMs: number; cancel(): void } | null = null;
+  let accessReadAt = 0;
+  const capture: Capture = {
+    audio: createAudioCapture(context),
+    location: createLocationUpdates(context, () => (isStopped ? null : getLocationDemand(context))),
+    video: createVideoCapture(context),
+  };
+
+  function updateTimer(): void {
+    const intervalMs = isStopped ? null : getTickIntervalMs(context);
+    if (intervalMs === timer?.intervalMs) return;
+    timer?.cancel();
+    timer = intervalMs ? { intervalMs, cancel: clock.setInterval(requestTick, intervalMs) } : null;
+  }
+
+  function readAccess(): void {
+    accessReadAt = clock.getTime();
+    runDetached("Reading the permissions", refreshAccess(context));
+  }
+
+  async function processTick(): Promise<void> {
+    if (isStopped) return;
+    if (hasElapsed(accessReadAt, clock.getTime(), ACCESS_REFRESH_INTERVAL_MS)) readAccess();
+    updateTimer();
+    events.checkDeadlines();
+    await processAlarmTick(context, capture);
+  }
+
+  /** Deferred, so that a step which changes a store finishes before the next tick begins. */
+  function requestTick(): void {
+    runDetached("Processing a tick", Promise.resolve().then(processTick));
+  }
+
+  async function handleFix(locationFix: LocationFix): Promise<void> {
+    const fix = await storeFix(context, locationFix);
+    try {
+      storeTrackingPoint(context, fix);
+    } catch (error) {
+      logError("Storing a tracking point", error);
+    }
+    await processTick();
+  }
+
+  function loadFirstAlarmFix(): void {
+    if (!getRunningAlarm(context) || getAccess(context)?.location !== "granted") return;
+    runDetached("Reading the last known fix", loadLastKnownFix(context).then(requestTick));
+  }
+
+  const events = startEventListener(context, {
+    processTick,
+    expectsHeartbeats: () => Boolean(getRunningAlarm(context)?.acknowledgedAt),
+    onAlarmResolved: () => pollAlarmStatus(context),
+  });
+  const subscriptions = [
+    events.stop,
+    startDeviceReports(context, capture.location.store),
+    location.subscribe(handleFix),
+    network.subscribe(requestTick),
+    context.authorization.subscribe(requestTick),
+    lifecycle.subscribe((isForeground) => {
+      if (isForeground) readAccess();
+      requestTick();
+    }),
+    getAccessStore(context).subscribe(() => {
+      loadFirstAlarmFix();
+      requestTick();
+    }),
+    getAlarmStore(context).subscribe(({ alarm }, previous) => {
+      if (alarm?.id !== previous.alarm?.id) loadFirstAlarmFix();
+      if (alarm?.state !== previous.alarm?.state) requestTick();
+    }),
+    getTrackingStore(context).subscribe(({ session }, previous) => {
+      if (session !== previous.session) requestTick();
+    }),
+    capture.location.store.subscribe((status) => {
+      runDetached("Updating a notification", updateOpenAppNotification(context, status));
+    }),
+  ];
+
+  async function stop(): Promise<void> {
+    isStopped = true;
+    for (const unsubscribe of subscriptions) unsubscribe();
+    updateTimer();
+    abandonAlarm(context);
+    disableTracking(context);
+    capture.video.reconcile();
+    await Promise.all([capture.audio.reconcile(), capture.location.reconcile()]);
+    await updateOpenAppNotification(context, capture.location.store.getState());
+  }
+
+  requestTick();
+  return { ...capture, isAlarmRunning: () => getRunningAlarm(context) !== null, processTick, stop };
 }

@@ -1,1 +1,51 @@
-export const permissions = {} as const;
+export const permissions = {
+  title: "Permissions",
+  heading: "Get SOS ready",
+  intro: "Allow all four. SOS does not work properly without them.",
+  readyHeading: "SOS is ready",
+  readyIntro: "This phone allows everything that an alarm needs.",
+  progress: "{{grantedCount, number}} of {{totalCount, number}} allowed",
+  granted: "Granted",
+  missing: "Missing. {{reason}}",
+  allow: "Allow",
+  allowLabel: "Allow {{name}}",
+  settings: "Settings",
+  settingsLabel: "Open settings for {{name}}",
+  skip: "Skip for now",
+  continue: "Continue",
+  done: "Done",
+  failed: "That did not work. Allow it in your phone's settings.",
+  banner: "Missing for SOS: {{names}}",
+  requirements: {
+    location: {
+      title: "Location, always",
+      name: "location",
+      purpose: "Lets the team find you, even when the phone is locked.",
+    },
+    microphone: {
+      title: "Microphone",
+      name: "microphone",
+      purpose: "Records sound as evidence during an alarm.",
+    },
+    camera: {
+      title: "Camera",
+      name: "camera",
+      purpose: "Photos for reports, video during an alarm.",
+    },
+    notifications: {
+      title: "Notifications",
+      name: "notifications",
+      purpose: "Messages from your coordinator, and report reminders.",
+    },
+  },
+  problems: {
+    whileInUse: "It is allowed only while you use the app. Change it to always.",
+    approximate: "It is only approximate. Turn on precise location.",
+    switchedOff: "Location is switched off for the whole phone. Switch it on.",
+  },
+  battery: {
+    title: "Battery saving can stop an alarm",
+    message: "In settings, set battery use for Pollpost to unrestricted.",
+  },
+  channels: { messages: "Messages", reminders: "Report reminders", safety: "Safety" },
+} as const;

@@ -1,1 +1,51 @@
-export const permissions = {} as const;
+export const permissions = {
+  title: "Permisos",
+  heading: "Prepara el SOS",
+  intro: "Concede los cuatro. Sin ellos, el SOS no funciona bien.",
+  readyHeading: "El SOS está listo",
+  readyIntro: "Este teléfono permite todo lo que necesita una alarma.",
+  progress: "Permisos: {{grantedCount, number}} de {{totalCount, number}}",
+  granted: "Concedido",
+  missing: "Falta. {{reason}}",
+  allow: "Permitir",
+  allowLabel: "Permitir: {{name}}",
+  settings: "Ajustes",
+  settingsLabel: "Abrir los ajustes: {{name}}",
+  skip: "Ahora no",
+  continue: "Continuar",
+  done: "Listo",
+  failed: "No ha funcionado. Permítelo en los ajustes del teléfono.",
+  banner: "Falta para el SOS: {{names}}",
+  requirements: {
+    location: {
+      title: "Ubicación, siempre",
+      name: "ubicación",
+      purpose: "El equipo puede encontrarte, incluso con el teléfono bloqueado.",
+    },
+    microphone: {
+      title: "Micrófono",
+      name: "micrófono",
+      purpose: "Graba sonido como prueba durante una alarma.",
+    },
+    camera: {
+      title: "Cámara",
+      name: "cámara",
+      purpose: "Fotos para los informes, vídeo durante una alarma.",
+    },
+    notifications: {
+      title: "Notificaciones",
+      name: "notificaciones",
+      purpose: "Mensajes de coordinación y recordatorios de informes.",
+    },
+  },
+  problems: {
+    whileInUse: "Solo vale mientras usas la app. Cámbialo a «Siempre».",
+    approximate: "Es solo aproximada. Activa la ubicación precisa.",
+    switchedOff: "La ubicación está apagada en todo el teléfono. Actívala.",
+  },
+  battery: {
+    title: "El ahorro de batería puede cortar una alarma",
+    message: "En los ajustes, quita las restricciones de batería de Pollpost.",
+  },
+  channels: { messages: "Mensajes", reminders: "Recordatorios de informes", safety: "Seguridad" },
+} as const;

@@ -1,1 +1,51 @@
-export const permissions = {} as const;
+export const permissions = {
+  title: "Autorisations",
+  heading: "Préparez le SOS",
+  intro: "Autorisez les quatre. Sans elles, le SOS ne fonctionne pas bien.",
+  readyHeading: "Le SOS est prêt",
+  readyIntro: "Ce téléphone autorise tout ce dont une alarme a besoin.",
+  progress: "Autorisations : {{grantedCount, number}} sur {{totalCount, number}}",
+  granted: "Accordée",
+  missing: "Manquante. {{reason}}",
+  allow: "Autoriser",
+  allowLabel: "Autoriser : {{name}}",
+  settings: "Réglages",
+  settingsLabel: "Ouvrir les réglages : {{name}}",
+  skip: "Plus tard",
+  continue: "Continuer",
+  done: "Terminé",
+  failed: "Cela n’a pas marché. Passez par les réglages du téléphone.",
+  banner: "Il manque pour le SOS : {{names}}",
+  requirements: {
+    location: {
+      title: "Position, toujours",
+      name: "position",
+      purpose: "L’équipe peut vous trouver, même téléphone verrouillé.",
+    },
+    microphone: {
+      title: "Micro",
+      name: "micro",
+      purpose: "Enregistre le son comme preuve pendant une alarme.",
+    },
+    camera: {
+      title: "Caméra",
+      name: "caméra",
+      purpose: "Photos des rapports, vidéo pendant une alarme.",
+    },
+    notifications: {
+      title: "Notifications",
+      name: "notifications",
+      purpose: "Messages de la coordination et rappels de rapports.",
+    },
+  },
+  problems: {
+    whileInUse: "Elle ne vaut que si l’appli est ouverte. Choisissez « Toujours ».",
+    approximate: "La position est approximative. Activez la position exacte.",
+    switchedOff: "La localisation est coupée sur tout le téléphone. Activez-la.",
+  },
+  battery: {
+    title: "L’économie de batterie peut couper une alarme",
+    message: "Dans les réglages, retirez les restrictions de batterie de Pollpost.",
+  },
+  channels: { messages: "Messages", reminders: "Rappels de rapports", safety: "Sécurité" },
+} as const;

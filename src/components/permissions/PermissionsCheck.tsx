@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { logError } from "@/lib/log";
+import { requestAccess } from "@/lib/permissions/access";
+import {
+  type DeviceAccess,
+  listRequirements,
+  type Requirement,
+} from "@/lib/permissions/requirements";
+import { useObserver } from "@/stores/session";
+import { spacing } from "@/theme";
+
+import { RequirementRow } from "./RequirementRow";
+
+export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNode {
+  const { t } = useTranslation();
+  const observer = useObserver();
+  const [hasFailed, setHasFailed] = useState(false);
+  const requirements = listRequirements(access);
+  const totalCount = requirements.length;
+  const grantedCount = requirements.filter(({ problem }) => problem === null).length;
+  const isReady = grantedCount === totalCount;
+  const progressText = t("permissions.progress", { grantedCount, totalCount });
+  useAnnouncement(progressText);
+
+  function request(prompt: Requirement["prompt"]): void {
+    setHasFailed(false);
+    requestAccess(observer, prompt).catch((error: unknown) => {
+      logError(`Requesting prompt=${prompt}`, error);
+      setHasFailed(true);
+    });
+  }
+
+  return (
+    <>
+      <View style={styles.group}>
+        <Text role="heading" variant="title">
+          {t(isReady ? "permissions.readyHeading" : "permissions.heading")}
+        </Text>
+        <Text isMuted>{t(isReady ? "permissions.readyIntro" : "permissions.intro")}</Text>
+      </View>
+      <View style={styles.group}>
+        <Text variant="caption" isMuted isTabular>
+          {progressText}
+        </Text>
+        <ProgressBar progress={grantedCount / totalCount} label={progressText} />
+      </View>
+      {hasFailed && <Banner tone="danger" icon="warning" isAlert title={t("permissions.failed")} />}
+      <ListGroup>
+        {requirements.map((requirement) => (
+          <RequirementRow
+            key={requirement.name}
+            requirement={requirement}
+            onRequest={() => request(requirement.prompt)}
+          />
+        ))}
+      </ListGroup>
+      {access.isBatteryOptimized && (
+        <Banner
+          tone="warning"
+          icon="battery-half"
+          title={t("permissions.battery.title")}
+          message={t("permissions.battery.message")}
+          onPress={() => request(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });

@@ -1,0 +1,72 @@
+import { type ComponentProps, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { logError } from "@/lib/log";
+import { useServices } from "@/stores/runtime";
+import { useSetting } from "@/stores/session";
+import { spacing } from "@/theme";
+
+const MAX_ROW_FONT_SCALE = 1.3;
+
+interface ContactButtonsProps extends Pick<ComponentProps<typeof Button>, "variant" | "size"> {
+  getSmsBody(): string | Promise<string>;
+}
+
+/** Call and SMS. If the phone can do neither, it shows what to use on another one. */
+export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const { telephony } = useServices();
+  const phone = useSetting("teamPhone");
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
+  if (phone === null) return null;
+
+  async function callTeam(phoneNumber: string): Promise<void> {
+    setFailure(null);
+    await telephony.openDialer(phoneNumber).catch((error: unknown) => {
+      logError("Opening the dialer", error);
+      const title = t("sos.contact.callFailed", { phone: phoneNumber });
+      setFailure({ title, message: t("sos.contact.callFailedDetail") });
+    });
+  }
+
+  async function composeSms(phoneNumber: string): Promise<void> {
+    setFailure(null);
+    const body = await getSmsBody();
+    await telephony.composeSms(phoneNumber, body).catch((error: unknown) => {
+      logError("Opening the SMS composer", error);
+      const title = t("sos.contact.smsFailed", { phone: phoneNumber });
+      setFailure({ title, message: t("sos.contact.smsFailedDetail", { body }) });
+    });
+  }
+
+  const sharedProps = { ...buttonProps, style: isRow && styles.half };
+  return (
+    <>
+      {failure && <Banner tone="warning" icon="warning" isAlert {...failure} />}
+      <View style={[styles.buttons, isRow && styles.row]}>
+        <Button
+          {...sharedProps}
+          icon="call"
+          label={t("sos.contact.call")}
+          onPress={() => void callTeam(phone)}
+        />
+        <Button
+          {...sharedProps}
+          icon="chatbox"
+          label={t("sos.contact.sms")}
+          onPress={() => void composeSms(phone)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.xs },
+  row: { flexDirection: "row" },
+  half: { flex: 1, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { Text } from "@/components/ui/Text";
+import { useSosHold } from "@/hooks/useSosHold";
+import { colors, radii, shadows, sizes, spacing } from "@/theme";
+
+import { HoldRing } from "./HoldRing";
+
+const WIDTH = 64;
+const RING_INSET = 3;
+const HINT_WIDTH = 216;
+
+/** The small SOS button of a screen's header. */
+export function SosButton(): ReactNode {
+  const { t } = useTranslation();
+  const { phase, progress, pressableProps } = useSosHold();
+  // The thumb covers the ring, so the hint fills too.
+  const fillStyle = useAnimatedStyle(() => ({ width: HINT_WIDTH * progress.get() }));
+
+  return (
+    <View>
+      {phase !== "idle" && (
+        <View style={styles.hint}>
+          <Animated.View style={[styles.hintFill, fillStyle]} />
+          <Text variant="label" color={colors.white} isCentered maxFontSizeMultiplier={1.15}>
+            {t(phase === "holding" ? "sos.button.holding" : "sos.button.hold")}
+          </Text>
+        </View>
+      )}
+      <Pressable
+        role="button"
+        {...pressableProps}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <HoldRing
+          progress={progress}
+          width={WIDTH - 2 * RING_INSET}
+          height={sizes.touchTarget - 2 * RING_INSET}
+          strokeWidth={3}
+          trackOpacity={phase === "holding" ? 0.3 : 0}
+        />
+        <Text variant="label" weight="bold" color={colors.white} allowFontScaling={false}>
+          {t("sos.name")}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: WIDTH,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.danger,
+    userSelect: "none",
+  },
+  pressed: { boxShadow: shadows.danger },
+  hint: {
+    position: "absolute",
+    right: WIDTH + spacing.xs,
+    width: HINT_WIDTH,
+    height: sizes.touchTarget,
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.navy,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+  hintFill: { position: "absolute", top: 0, bottom: 0, backgroundColor: colors.danger },
+});

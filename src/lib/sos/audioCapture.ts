@@ -1,0 +1,135 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { AudioRecording, AudioStatus } from "@/lib/device/audio";
+import { logError, runDetached } from "@/lib/log";
+import type { ObserverContext } from "@/lib/observer/context";
+import { getAccess } from "@/lib/permissions/access";
+import { createSerialRunner } from "@/lib/serialRunner";
+import { hasElapsed } from "@/lib/tracking/throttle";
+
+import { getAlarmStore, getRunningAlarm } from "./alarmState";
+import { addRecording, restartChunkTime, splitRecordings } from "./audioChunks";
+import { getUrgentQueue } from "./urgentQueue";
+
+const RETRY_DELAY_MS = 5_000;
+/** A call often ends by itself, and the same recording then continues. */
+const REPLACE_DELAY_MS = 15_000;
+
+export type AudioCaptureStatus =
+  "starting" | "recording" | "foregroundOnly" | "interrupted" | "noPermission" | "storageFull";
+
+export interface AudioCapture {
+  store: StoreApi<{ status: AudioCaptureStatus }>;
+  /** Starts, repairs or ends the recording to match the alarm, and queues the closed chunks. */
+  reconcile(): Promise<void>;
+  /** Holds back the recorder until the returned function is called, for a mounted player. */
+  claimAudioSession(): () => void;
+}
+
+interface OpenRecording {
+  id: string;
+  alarmId: string;
+  recorder: AudioRecording;
+  status: AudioStatus;
+  lastHealthyAt: number;
+}
+
+export function createAudioCapture(context: ObserverContext): AudioCapture {
+  const { audioRecorder, clock, lifecycle } = context.services;
+  const store = createStore<{ status: AudioCaptureStatus }>(() => ({ status: "starting" }));
+  let open: OpenRecording | null = null;
+  let playerCount = 0;
+  let startFailedAt: number | null = null;
+  let splitFailedAt: number | null = null;
+
+  function isRetryDue(failedAt: number | null): boolean {
+    return failedAt === null || hasElapsed(failedAt, clock.getTime(), RETRY_DELAY_MS);
+  }
+
+  function getObstacle(): AudioCaptureStatus | null {
+    const isStorageFull = getAlarmStore(context).getState().isStorageFull || splitFailedAt !== null;
+    if (isStorageFull) return "storageFull";
+    const access = getAccess(context);
+    return access && access.microphone !== "granted" ? "noPermission" : null;
+  }
+
+  async function stopRecorder(recorder: AudioRecording): Promise<void> {
+    await recorder.stop().catch((error: unknown) => logError("Stopping the recorder", error));
+  }
+
+  async function startRecording(alarmId: string): Promise<void> {
+    let recorder: AudioRecording | undefined;
+    try {
+      recorder = await audioRecorder.prepare();
+      const id = addRecording(context, alarmId, recorder.path);
+      recorder.start();
+      open = { id, alarmId, recorder, status: "recording", lastHealthyAt: clock.getTime() };
+      startFailedAt = null;
+    } catch (error) {
+      logError("Starting the audio recording", error);
+      startFailedAt = clock.getTime();
+      if (recorder) await stopRecorder(recorder);
+    }
+  }
+
+  function checkRecorder(recording: OpenRecording): void {
+    const wasInterrupted = recording.status === "interrupted";
+    if (wasInterrupted) recording.recorder.resume();
+    recording.status = recording.recorder.getStatus();
+    if (recording.status === "recording") recording.lastHealthyAt = clock.getTime();
+    if (wasInterrupted && recording.status !== "interrupted") {
+      restartChunkTime(context, recording.id);
+    }
+  }
+
+  /** A recorder that is stopped in the background cannot start again, so it is kept there. */
+  function needsReplacement({ status, lastHealthyAt }: OpenRecording): boolean {
+    if (status === "finished") return true;
+    return lifecycle.isForeground() && hasElapsed(lastHealthyAt, clock.getTime(), REPLACE_DELAY_MS);
+  }
+
+  function queueClosedChunks(): void {
+    // A clip must not overtake an alarm that is waiting in memory.
+    if (!isRetryDue(splitFailedAt) || !getUrgentQueue(context).isEmpty()) return;
+    try {
+      splitRecordings(context, open && { id: open.id, isGrowing: open.status !== "interrupted" });
+      splitFailedAt = null;
+    } catch (error) {
+      logError("Queueing audio chunks", error);
+      splitFailedAt = clock.getTime();
+    }
+  }
+
+  function getStatus(): AudioCaptureStatus {
+    const obstacle = getObstacle();
+    if (!getRunningAlarm(context)) return "starting";
+    if (obstacle) return obstacle;
+    if (open?.status === "recording") {
+      return open.recorder.isBackgroundCapable ? "recording" : "foregroundOnly";
+    }
+    return playerCount > 0 ? "starting" : "interrupted";
+  }
+
+  const reconcile = createSerialRunner(async () => {
+    if (open) checkRecorder(open);
+    if (open && (open.alarmId !== getRunningAlarm(context)?.id || needsReplacement(open))) {
+      await stopRecorder(open.recorder);
+      open = null;
+    }
+    const alarm = getRunningAlarm(context);
+    const canStart = lifecycle.isForeground() && playerCount === 0 && getObstacle() === null;
+    if (alarm && !open && canStart && isRetryDue(startFailedAt)) await startRecording(alarm.id);
+    queueClosedChunks();
+    store.setState({ status: getStatus() });
+  });
+
+  function claimAudioSession(): () => void {
+    playerCount += 1;
+    return () => {
+      playerCount -= 1;
+      runDetached("Reconciling audio", reconcile());
+    };
+  }
+
+  return { store, reconcile, claimAudioSession };
+}

@@ -1,0 +1,64 @@
+import { getMediaDirectory, type ObserverContext, type SendHandler } from "@/lib/observer/context";
+
+import { findAlarm, updateAlarm } from "./alarmState";
+
+export interface Clip {
+  alarmId: string;
+  kind: "audio" | "video";
+  path: string;
+  mimeType: string;
+  startedAt: number;
+  durationMs: number;
+}
+
+function createClipHandler(kind: Clip["kind"], priority: number): SendHandler<Clip, void> {
+  return {
+    kind: `alarm-${kind}`,
+    lane: "media",
+    priority,
+    send: ({ api }, [{ id, payload: clip }]) =>
+      api.upload({
+        route: `/sos/${clip.alarmId}/clips`,
+        filePath: clip.path,
+        mimeType: clip.mimeType,
+        fields: {
+          id,
+          kind,
+          startedAt: new Date(clip.startedAt).toISOString(),
+          durationSec: String(Math.round(clip.durationMs / 1000)),
+        },
+      }),
+    onAcknowledged(context, [{ payload: clip }]) {
+      context.services.files.deleteFile(clip.path);
+      const sentClipCount = (findAlarm(context, clip.alarmId)?.sentClipCount ?? 0) + 1;
+      updateAlarm(context, clip.alarmId, { sentClipCount });
+    },
+  };
+}
+
+/** Report photos have the priority between these two. */
+export const CLIP_HANDLERS = {
+  audio: createClipHandler("audio", 0),
+  video: createClipHandler("video", 2),
+};
+
+export function getClipPath(context: ObserverContext, fileName: string): string {
+  return `${getMediaDirectory(context, "evidence")}/${fileName}`;
+}
+
+export function enqueueClip(context: ObserverContext, clip: Clip): void {
+  const item = { id: context.services.createId(), parentId: clip.alarmId, payload: clip };
+  context.outbox.enqueue(CLIP_HANDLERS[clip.kind], item);
+}
+
+/** Counts the alarm's clips that the server has not acknowledged. */
+export function countUnsentClips(
+  context: ObserverContext,
+  alarmId: string,
+): { waitingCount: number; failedCount: number } {
+  const statuses = Object.values(CLIP_HANDLERS)
+    .flatMap(({ kind }) => context.outbox.listStatuses(kind))
+    .filter(({ parentId }) => parentId === alarmId);
+  const waiting = statuses.filter(({ state }) => state === "queued" || state === "sending");
+  return { waitingCount: waiting.length, failedCount: statuses.length - waiting.length };
+}

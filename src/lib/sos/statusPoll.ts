@@ -1,0 +1,33 @@
+import { isRequestError } from "@/lib/api/errors";
+import type { ObserverContext } from "@/lib/observer/context";
+import { definePerObserver } from "@/lib/observer/perObserver";
+import { hasElapsed } from "@/lib/tracking/throttle";
+
+import { pullAlarmStatus } from "./alarmHandlers";
+import { getRunningAlarm } from "./alarmState";
+import { POINT_INTERVAL_MS } from "./rules";
+
+const getPollState = definePerObserver(() => ({ polledAt: 0 }));
+
+/** Asks the server whether the running alarm is resolved. Without signal, the next poll asks. */
+export async function pollAlarmStatus(context: ObserverContext): Promise<void> {
+  const alarm = getRunningAlarm(context);
+  if (!alarm?.acknowledgedAt || !context.authorization.getState().isAuthorized) return;
+  getPollState(context).polledAt = context.serverClock.getTime();
+  try {
+    await pullAlarmStatus(context, alarm.id);
+  } catch (error) {
+    if (!isRequestError(error)) throw error;
+  }
+}
+
+/** The response to a point carries the alarm's state. This covers the time without points. */
+export async function pollAlarmStatusIfDue(context: ObserverContext): Promise<void> {
+  const alarm = getRunningAlarm(context);
+  if (!alarm?.acknowledgedAt) return;
+  const { polledAt } = getPollState(context);
+  const lastRequestAt = Math.max(alarm.acknowledgedAt, alarm.lastSlotAt ?? 0, polledAt);
+  if (hasElapsed(lastRequestAt, context.serverClock.getTime(), POINT_INTERVAL_MS)) {
+    await pollAlarmStatus(context);
+  }
+}
