@@ -47,6 +47,40 @@ CREATE TABLE `package_receipts` (
 	`scanned_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `alarms` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`state` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`activated_at` integer,
+	`acknowledged_at` integer,
+	`sms_opened_at` integer,
+	`ended_at` integer,
+	`resolved_by` text,
+	`is_resolution_seen` integer NOT NULL,
+	`last_slot_at` integer,
+	`last_fix_timestamp` integer,
+	`last_sent_point` text,
+	`last_sent_at` integer,
+	`sent_clip_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `alarms_id_unique` ON `alarms` (`id`);--> statement-breakpoint
+CREATE TABLE `audio_recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`alarm_id` text NOT NULL,
+	`path` text NOT NULL,
+	`chunk_offset` integer NOT NULL,
+	`chunk_started_at` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tracking_states` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`session` text NOT NULL,
+	`last_slot_at` integer,
+	`answered_request_ids` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `lesson_progress` (
 	`lesson_id` text PRIMARY KEY NOT NULL,
 	`resume_sec` integer NOT NULL,
