@@ -8,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useRefresh } from "@/hooks/useSync";
 
+import { PackageTile } from "@/components/station/PackageTile";
 
 export default function HomeScreen(): ReactNode {
   const { title, subtitle } = useGreeting();
@@ -25,6 +26,7 @@ export default function HomeScreen(): ReactNode {
       <OfflineBanner />
       <LoadGate resource="forms">
         <HomeTiles />
+        <PackageTile />
       </LoadGate>
     </Screen>
   );

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 
+import { MessagesTile } from "@/components/messages/MessagesTile";
+import { TrainingTile } from "@/components/training/TrainingTile";
 
 export function HomeTiles(): ReactNode {
   const isNarrow = useIsNarrow();
@@ -10,14 +12,18 @@ export function HomeTiles(): ReactNode {
     return (
       <>
         <View style={styles.row}>
+          <TrainingTile />
         </View>
         <View style={styles.row}>
+          <MessagesTile />
         </View>
       </>
     );
   }
   return (
     <View style={styles.row}>
+      <TrainingTile />
+      <MessagesTile />
     </View>
   );
 }
