@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { gradients, sizes, spacing } from "@/theme";
 
+import { TeamContact } from "@/components/sos/TeamContact";
 
 /** Keeps the Sign in button above the keyboard while the password has the focus. */
 const KEYBOARD_OFFSET = 2 * sizes.control;
@@ -38,6 +39,7 @@ export default function SignInScreen(): ReactNode {
             <Text isMuted>{t("auth.introduction")}</Text>
           </View>
           <SessionNotice />
+          <TeamContact />
           <SignInForm />
         </View>
         <CoordinatorNote />

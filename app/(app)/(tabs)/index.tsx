@@ -8,7 +8,10 @@ import { Screen } from "@/components/ui/Screen";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useRefresh } from "@/hooks/useSync";
 
+import { PermissionsBanner } from "@/components/permissions/PermissionsBanner";
+import { SosHomeButton } from "@/components/sos/SosHomeButton";
 import { PackageTile } from "@/components/station/PackageTile";
+import { TrackingBanner } from "@/components/tracking/TrackingBanner";
 
 export default function HomeScreen(): ReactNode {
   const { title, subtitle } = useGreeting();
@@ -19,10 +22,12 @@ export default function HomeScreen(): ReactNode {
       title={title}
       subtitle={subtitle}
       headerAction={<ProfileButton />}
-      footer={null}
+      footer={<SosHomeButton />}
       refresh={refresh}
       gap={10}
     >
+      <PermissionsBanner />
+      <TrackingBanner />
       <OfflineBanner />
       <LoadGate resource="forms">
         <HomeTiles />

@@ -8,6 +8,7 @@ import { logError } from "@/lib/log";
 import { useSession } from "@/stores/session";
 import { fontSources } from "@/theme/fontSources";
 
+import { AlarmOverlay } from "@/components/sos/AlarmOverlay";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -42,7 +43,7 @@ export function RootNavigator(): ReactNode {
         </Stack.Protected>
       </Stack>
       {/* Outside the guards, because an alarm keeps recording after its session expires. */}
-      {observer && null}
+      {observer && <AlarmOverlay key={observer.observerId} />}
     </>
   );
 }

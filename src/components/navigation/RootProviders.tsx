@@ -10,8 +10,10 @@ import { i18n } from "@/lib/i18n/i18n";
 import { useSession } from "@/stores/session";
 import { colors } from "@/theme";
 
+import { AlarmBar } from "@/components/sos/AlarmBar";
+import { SosButton } from "@/components/sos/SosButton";
 
-const SOS_SLOTS = { headerAction: null, topBar: null };
+const SOS_SLOTS = { headerAction: <SosButton />, topBar: <AlarmBar /> };
 
 export function RootProviders({ children }: { children: ReactNode }): ReactNode {
   const isSignedIn = useSession().status === "signedIn";
