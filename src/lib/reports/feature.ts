@@ -1,3 +1,23 @@
+import { deleteUnusedForms } from "@/lib/forms/storage";
 import type { Feature } from "@/lib/observer/context";
+import { startReminders } from "@/lib/reminders/reminders";
 
-export const reportsFeature: Feature = {};
+import { countSendableDrafts } from "./entries";
+import { photoHandler, reportHandler } from "./handlers";
+import { deleteOrphanFiles } from "./photos";
+import { pullForms } from "./pull";
+import { deleteDeliveredReports } from "./storage";
+
+export const reportsFeature: Feature = {
+  handlers: [reportHandler, photoHandler],
+  pulls: { forms: pullForms },
+  start(context) {
+    deleteOrphanFiles(context);
+    return startReminders(context);
+  },
+  countSendableDrafts,
+  clearCache({ database }) {
+    deleteDeliveredReports(database);
+    deleteUnusedForms(database);
+  },
+};

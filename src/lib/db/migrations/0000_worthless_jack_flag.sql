@@ -47,6 +47,44 @@ CREATE TABLE `package_receipts` (
 	`scanned_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `form_versions` (
+	`form_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`definition` text NOT NULL,
+	PRIMARY KEY(`form_id`, `version`)
+);
+--> statement-breakpoint
+CREATE TABLE `forms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`title` text NOT NULL,
+	`opens_at` integer NOT NULL,
+	`closes_at` integer NOT NULL,
+	`is_repeatable` integer NOT NULL,
+	`is_withdrawn` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `report_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`report_id` text NOT NULL,
+	`field_id` text NOT NULL,
+	`taken_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`form_id` text NOT NULL,
+	`form_version` integer NOT NULL,
+	`station_id` text NOT NULL,
+	`answers` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`submitted_at` integer,
+	`server_ack` text,
+	`received_at` integer,
+	`is_late` integer DEFAULT false NOT NULL,
+	`uploaded_photo_ids` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `alarms` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

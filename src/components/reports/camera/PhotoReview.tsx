@@ -1,0 +1,87 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { goBack, ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
+import type { AddPhotoResult, CapturedPhoto } from "@/lib/reports/editor";
+import { useReportEditor } from "@/stores/reportEditor";
+import { colors, spacing } from "@/theme";
+
+import { PhotoImage } from "../PhotoThumbnail";
+
+interface PhotoReviewProps {
+  fieldId: string;
+  photo: CapturedPhoto;
+  onRetake(): void;
+}
+
+export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
+  const isFocused = useIsFocused();
+  const editor = useReportEditor();
+  const [status, setStatus] = useState<"idle" | "saving" | AddPhotoResult>("idle");
+  const isBusy = status === "saving" || status === "added";
+
+  async function keepPhoto(): Promise<void> {
+    setStatus("saving");
+    setStatus(await editor.addPhoto(fieldId, photo));
+  }
+
+  // An alarm can open above this screen while the photo is saved, and going back would close it.
+  useEffect(() => {
+    if (status === "added" && isFocused) goBack();
+  }, [status, isFocused]);
+
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <StatusBar style="light" />
+      <ScreenHeader title={t("reports.camera.reviewTitle")} isDark />
+      <PhotoImage source={{ uri: photo.uri }} contentFit="contain" style={styles.photo} />
+      <View style={styles.footer}>
+        {status === "notSaved" || status === "closed" ? (
+          <Banner isAlert tone="danger" icon="alert-circle" title={t(`reports.camera.${status}`)} />
+        ) : (
+          <Text variant="label" weight="regular" color={colors.white} isCentered>
+            {t("reports.camera.reviewHint")}
+          </Text>
+        )}
+        <View style={[styles.actions, !isNarrow && styles.inlineActions]}>
+          <Button
+            variant="translucent"
+            icon="refresh"
+            label={t("reports.camera.retake")}
+            isDisabled={isBusy}
+            onPress={onRetake}
+            style={!isNarrow && styles.inlineAction}
+          />
+          <Button
+            variant="inverse"
+            icon="checkmark"
+            label={t("reports.camera.use")}
+            isLoading={isBusy}
+            onPress={() => void keepPhoto()}
+            style={!isNarrow && styles.inlineAction}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.navy },
+  photo: { flex: 1, marginHorizontal: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  actions: { gap: spacing.xs },
+  inlineActions: { flexDirection: "row" },
+  inlineAction: { flex: 1 },
+});

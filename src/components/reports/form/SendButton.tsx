@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import type { SumMismatch } from "@/lib/forms/sumChecks";
+import { useReportEditor } from "@/stores/reportEditor";
+import { useServices } from "@/stores/runtime";
+
+import { SumNotice } from "../SumNotice";
+
+interface SendButtonProps {
+  label: string;
+  /** Brings a field that needs attention into view. */
+  onShowField?(fieldId: string): void;
+}
+
+/** The form's screen leads on to the result once the editor has queued the report. */
+export function SendButton({ label, onShowField }: SendButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { playHaptic } = useServices();
+  const editor = useReportEditor();
+  const [mismatches, setMismatches] = useState<SumMismatch[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function sendReport(isSumAccepted: boolean): void {
+    Keyboard.dismiss();
+    const result = editor.submit({ isSumAccepted });
+    playHaptic(result.status === "queued" ? "success" : "warning");
+    setIsSheetOpen(result.status === "sumMismatch");
+    if (result.status === "sumMismatch") setMismatches(result.mismatches);
+    if (result.status === "invalid") onShowField?.(result.firstFieldId);
+  }
+
+  function showFirstMismatch(): void {
+    setIsSheetOpen(false);
+    const fieldId = mismatches[0]?.check.leftFieldIds[0];
+    if (fieldId) onShowField?.(fieldId);
+  }
+
+  return (
+    <>
+      <Button label={label} onPress={() => sendReport(false)} />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={t("reports.sums.sheetTitle")}
+        message={t("reports.sums.sheetMessage")}
+        confirmLabel={t("reports.sums.sendAnyway")}
+        cancelLabel={t("reports.sums.lookAgain")}
+        onConfirm={() => sendReport(true)}
+        onClose={showFirstMismatch}
+      >
+        {mismatches.map((mismatch, index) => (
+          <SumNotice key={index} mismatch={mismatch} fields={editor.definition.fields} />
+        ))}
+      </ConfirmSheet>
+    </>
+  );
+}

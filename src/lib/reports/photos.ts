@@ -1,0 +1,79 @@
+import { and, eq, notInArray } from "drizzle-orm";
+
+import { reportPhotos } from "@/lib/db/schema/reports";
+import type { Database } from "@/lib/device/database";
+import { logError } from "@/lib/log";
+import { getMediaDirectory, type ObserverContext } from "@/lib/observer/context";
+
+export type Photo = typeof reportPhotos.$inferSelect;
+
+const DIRECTORY_NAME = "photos";
+
+export function getPhotoPath(context: ObserverContext, photoId: string): string {
+  return `${getMediaDirectory(context, DIRECTORY_NAME)}/${photoId}.jpg`;
+}
+
+/** Compresses a camera's output into the observer's directory. Resolves to the photo's id. */
+export async function storePhotoFile(context: ObserverContext, sourceUri: string): Promise<string> {
+  const { compressImage, createId, files } = context.services;
+  const photoId = createId();
+  const { uri } = await compressImage(sourceUri);
+  await files.moveToDocuments(uri, getPhotoPath(context, photoId));
+  return photoId;
+}
+
+/** Lists the photos of one report, or of all reports, oldest first. */
+export function listPhotos(database: Database, reportId?: string): Photo[] {
+  return database
+    .select()
+    .from(reportPhotos)
+    .where(reportId === undefined ? undefined : eq(reportPhotos.reportId, reportId))
+    .orderBy(reportPhotos.takenAt)
+    .all();
+}
+
+export function insertPhoto(database: Database, photo: Photo): void {
+  database.insert(reportPhotos).values(photo).run();
+}
+
+export function deletePhotoRow(database: Database, photoId: string): void {
+  database.delete(reportPhotos).where(eq(reportPhotos.id, photoId)).run();
+}
+
+/** Deletes the rows of a report's photos other than `keptIds`, and returns their ids. */
+export function deleteOtherPhotoRows(
+  database: Database,
+  reportId: string,
+  keptIds: string[],
+): string[] {
+  return database
+    .delete(reportPhotos)
+    .where(and(eq(reportPhotos.reportId, reportId), notInArray(reportPhotos.id, keptIds)))
+    .returning({ id: reportPhotos.id })
+    .all()
+    .map(({ id }) => id);
+}
+
+function deleteFile(context: ObserverContext, path: string): void {
+  try {
+    context.services.files.deleteFile(path);
+  } catch (error) {
+    // The work that released the file has succeeded, and the next start deletes the orphan.
+    logError(`Deleting path=${path}`, error);
+  }
+}
+
+/** Call this only after the rows are gone, so that no row ever lacks its file. */
+export function deletePhotoFiles(context: ObserverContext, photoIds: string[]): void {
+  for (const photoId of photoIds) deleteFile(context, getPhotoPath(context, photoId));
+}
+
+/** Deletes the files without a row, which a kill between the two writes leaves behind. */
+export function deleteOrphanFiles(context: ObserverContext): void {
+  const photos = listPhotos(context.database);
+  const usedPaths = new Set(photos.map(({ id }) => getPhotoPath(context, id)));
+  const paths = context.services.files.listFiles(getMediaDirectory(context, DIRECTORY_NAME));
+  for (const path of paths) {
+    if (!usedPaths.has(path)) deleteFile(context, path);
+  }
+}
