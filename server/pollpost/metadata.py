@@ -6,7 +6,6 @@ from pollpost.database import Base
 
 DOMAINS = [
     "auth",
-    "devices",
     "jobs",
     "messages",
     "packages",

@@ -16,9 +16,9 @@ from pollpost.clock import get_current_time
 from pollpost.events.staff_schemas import (
     AlarmChangedEvent,
     FeedEvent,
-    IncidentSummary,
     SnapshotEvent,
 )
+from pollpost.reports.staff_schemas import ReportSummary
 from pollpost.sos.staff_schemas import AlarmSummary
 from pollpost.sos.staff_service import SHORT_ID_LENGTH
 
@@ -32,18 +32,18 @@ STALE_FEED_AGE = timedelta(seconds=30)
 class FeedView:
     time_zone: ZoneInfo
     alarms_by_id: dict[UUID, AlarmSummary] = field(default_factory=dict)
-    incidents_by_id: dict[UUID, IncidentSummary] = field(default_factory=dict)
+    incidents_by_id: dict[UUID, ReportSummary] = field(default_factory=dict)
     updated_at: datetime | None = None
     error: str | None = None
 
     def apply_event(self, event: FeedEvent) -> None:
         if isinstance(event, SnapshotEvent):
             self.alarms_by_id = {alarm.id: alarm for alarm in event.alarms or []}
-            self.incidents_by_id = {incident.report_id: incident for incident in event.incidents}
+            self.incidents_by_id = {incident.id: incident for incident in event.incidents}
             self.updated_at = get_current_time()
             self.error = None
         elif not isinstance(event, AlarmChangedEvent):
-            self.incidents_by_id[event.incident.report_id] = event.incident
+            self.incidents_by_id[event.incident.id] = event.incident
         elif event.alarm.closed_at is None:
             self.alarms_by_id[event.alarm.id] = event.alarm
         else:
@@ -115,7 +115,7 @@ def _render_contact(alarm: AlarmSummary) -> Text:
     return _join_lines(*lines)
 
 
-def _render_incident_table(incidents: Iterable[IncidentSummary], time_zone: ZoneInfo) -> Table:
+def _render_incident_table(incidents: Iterable[ReportSummary], time_zone: ZoneInfo) -> Table:
     table = Table(
         box=box.SIMPLE_HEAD, pad_edge=False, title="\nIncident reports", title_justify="left"
     )
@@ -123,10 +123,10 @@ def _render_incident_table(incidents: Iterable[IncidentSummary], time_zone: Zone
         table.add_column(heading, overflow="fold")
     for incident in sorted(incidents, key=lambda item: item.received_at, reverse=True):
         table.add_row(
-            _join_lines(format_time(incident.received_at, time_zone), incident.server_ack),
+            format_time(incident.received_at, time_zone),
             Text(incident.form_title),
-            _join_lines(incident.observer.full_name, incident.observer.phone),
-            Text(f"{incident.station.municipality} {incident.station.number}"),
+            _join_lines(incident.full_name, incident.phone),
+            Text(f"{incident.municipality} {incident.station_number}"),
         )
     return table
 

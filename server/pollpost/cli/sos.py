@@ -123,5 +123,5 @@ async def _display_feed(resources: Resources) -> NoReturn:
                 try:
                     await feed.run(show_event)
                 except (OSError, SQLAlchemyError, asyncpg.PostgresError) as error:
-                    view.error = str(error).partition("\n")[0] or type(error).__name__
+                    view.error = f"cannot read the database ({type(error).__name__})"
                     await asyncio.sleep(RECONNECT_DELAY_SEC)

@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from typing import NoReturn
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.events.background import run_in_background
@@ -15,12 +15,10 @@ from pollpost.events.staff_schemas import (
     AlarmChangedEvent,
     FeedEvent,
     IncidentReportedEvent,
-    IncidentSummary,
     SnapshotEvent,
 )
-from pollpost.reports.models import Report, ReportForm
+from pollpost.reports.queries import get_report_detail, list_incidents
 from pollpost.resources import Resources
-from pollpost.roster.models import Observer, Station
 from pollpost.sos.models import SosAlarm
 from pollpost.sos.staff_schemas import AlarmSummary
 from pollpost.sos.staff_service import IS_OPEN, load_alarm_summaries, record_alarm_access
@@ -80,9 +78,9 @@ class StaffFeed:
             if alarm_ids and self._includes_alarms:
                 alarms = await self._load_alarms(session, SosAlarm.id.in_(alarm_ids))
                 events += [AlarmChangedEvent(alarm=alarm) for alarm in alarms]
-            if report_ids:
-                incidents = await _load_incidents(session, Report.id.in_(report_ids), limit=None)
-                events += [IncidentReportedEvent(incident=item) for item in reversed(incidents)]
+            for report_id in report_ids:
+                report = await get_report_detail(session, report_id)
+                events.append(IncidentReportedEvent(incident=report.summary))
             if is_snapshot_due:
                 events.append(await self._load_snapshot(session))
         return events
@@ -90,7 +88,7 @@ class StaffFeed:
     async def _load_snapshot(self, session: AsyncSession) -> SnapshotEvent:
         return SnapshotEvent(
             alarms=await self._load_alarms(session, IS_OPEN) if self._includes_alarms else None,
-            incidents=await _load_incidents(session, true(), limit=MAX_INCIDENT_COUNT),
+            incidents=await list_incidents(session, MAX_INCIDENT_COUNT),
         )
 
     async def _load_alarms(
@@ -102,30 +100,3 @@ class StaffFeed:
         await record_alarm_access(session, self._staff_name, AccessAction.WATCH_ALARMS, new_alarms)
         self._logged_alarm_ids.update(alarm.id for alarm in new_alarms)
         return alarms
-
-
-async def _load_incidents(
-    session: AsyncSession, condition: ColumnElement[bool], limit: int | None
-) -> list[IncidentSummary]:
-    """Newest first."""
-    rows = await session.execute(
-        select(Report, ReportForm, Observer, Station)
-        .join(ReportForm, ReportForm.id == Report.form_id)
-        .join(Observer, Observer.id == Report.observer_id)
-        .join(Station, Station.id == Report.station_id)
-        .where(ReportForm.is_repeatable, condition)
-        .order_by(Report.received_at.desc())
-        .limit(limit)
-    )
-    return [
-        IncidentSummary(
-            report_id=report.id,
-            server_ack=report.server_ack,
-            form_key=form.form_key,
-            form_title=form.title,
-            received_at=report.received_at,
-            observer=observer,
-            station=station,
-        )
-        for report, form, observer, station in rows
-    ]

@@ -1,25 +1,13 @@
 """The frames of the staff WebSocket."""
 
-from datetime import datetime
 from typing import Literal
-from uuid import UUID
 
 from pydantic import ConfigDict, Field, RootModel
 
 from pollpost.events.schemas import require_all_properties
+from pollpost.reports.staff_schemas import ReportSummary
 from pollpost.schemas import ApiModel
-from pollpost.sos.staff_schemas import AlarmSummary, StationAddress
-from pollpost.tracking.staff_schemas import ObserverContact
-
-
-class IncidentSummary(ApiModel):
-    report_id: UUID
-    server_ack: str
-    form_key: str
-    form_title: str
-    received_at: datetime
-    observer: ObserverContact
-    station: StationAddress
+from pollpost.sos.staff_schemas import AlarmSummary
 
 
 class BaseStaffEvent(ApiModel):
@@ -32,7 +20,7 @@ class SnapshotEvent(BaseStaffEvent):
     type: Literal["snapshot"] = "snapshot"
     alarms: list[AlarmSummary] | None
     """Every open alarm. Null for a coordinator's key."""
-    incidents: list[IncidentSummary]
+    incidents: list[ReportSummary]
     """The latest 20 incident reports."""
 
 
@@ -45,7 +33,7 @@ class AlarmChangedEvent(BaseStaffEvent):
 
 class IncidentReportedEvent(BaseStaffEvent):
     type: Literal["incident-reported"] = "incident-reported"
-    incident: IncidentSummary
+    incident: ReportSummary
 
 
 FeedEvent = SnapshotEvent | AlarmChangedEvent | IncidentReportedEvent

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form
+from fastapi import APIRouter, Form, Path
 
 from pollpost.auth.dependencies import CurrentObserver
 from pollpost.body_limits import MEBIBYTE
@@ -19,6 +19,8 @@ from pollpost.tracking.schemas import PointBatch
 
 router = APIRouter(tags=["sos"])
 
+AlarmId = Annotated[UUID, Path(alias="id")]
+
 # A recording that cannot be split arrives whole. This holds two hours at 64 kbit/s.
 MAX_CLIP_BODY_SIZE = 64 * MEBIBYTE
 
@@ -33,33 +35,33 @@ async def start_alarm(
 
 @router.post("/sos/{id}/points")
 async def add_alarm_points(
-    id: UUID, batch: PointBatch, observer: CurrentObserver, resources: AppResources
+    alarm_id: AlarmId, batch: PointBatch, observer: CurrentObserver, resources: AppResources
 ) -> PointUploadResult:
     """Store location points, also after the alarm ended."""
-    return await service.add_alarm_points(resources, observer.id, id, batch.points)
+    return await service.add_alarm_points(resources, observer.id, alarm_id, batch.points)
 
 
 @router.post("/sos/{id}/clips", max_body_size=MAX_CLIP_BODY_SIZE)
 async def upload_clip(
-    id: UUID,
+    alarm_id: AlarmId,
     upload: Annotated[ClipUpload, Form(media_type="multipart/form-data")],
     observer: CurrentObserver,
     resources: AppResources,
 ) -> ClipReceipt:
     """Store an audio or video chunk, also after the alarm ended."""
-    return await clips.store_clip(resources, observer.id, id, upload)
+    return await clips.store_clip(resources, observer.id, alarm_id, upload)
 
 
 @router.post("/sos/{id}/stop")
 async def stop_alarm(
-    id: UUID, stop: AlarmStop, observer: CurrentObserver, resources: AppResources
+    alarm_id: AlarmId, stop: AlarmStop, observer: CurrentObserver, resources: AppResources
 ) -> AlarmStatus:
     """End the alarm on the phone. It stays open for the security team until they resolve it."""
-    return await service.stop_alarm(resources, observer.id, id, stop.ended_at)
+    return await service.stop_alarm(resources, observer.id, alarm_id, stop.ended_at)
 
 
 @router.get("/sos/{id}")
 async def get_alarm_status(
-    id: UUID, observer: CurrentObserver, resources: AppResources
+    alarm_id: AlarmId, observer: CurrentObserver, resources: AppResources
 ) -> AlarmStatus:
-    return await service.get_alarm_status(resources, observer.id, id)
+    return await service.get_alarm_status(resources, observer.id, alarm_id)

@@ -1,13 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 from fastapi.responses import FileResponse
 
 from pollpost.auth.dependencies import CurrentSecurity
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.sos import staff_service
 from pollpost.sos.evidence_export import build_clip_file_name
+from pollpost.sos.router import AlarmId
 from pollpost.sos.schemas import AlarmStatus
 from pollpost.sos.staff_schemas import AlarmEvidence, AlarmResolution, AlarmSummaryList
 from pollpost.tracking.models import AccessAction
@@ -28,22 +29,22 @@ async def list_alarms(
 
 @router.get("/{id}")
 async def get_alarm_evidence(
-    id: UUID, staff: CurrentSecurity, session: DatabaseSession
+    alarm_id: AlarmId, staff: CurrentSecurity, session: DatabaseSession
 ) -> AlarmEvidence:
     """An alarm with its points and its list of clips. Logged."""
-    return await staff_service.get_evidence(session, staff.name, AccessAction.READ_ALARM, id)
+    return await staff_service.get_evidence(session, staff.name, AccessAction.READ_ALARM, alarm_id)
 
 
-@router.get("/{id}/clips/{clip_id}", response_class=FileResponse)
+@router.get("/{id}/clips/{clipId}", response_class=FileResponse)
 async def download_clip(
-    id: UUID,
-    clip_id: UUID,
+    alarm_id: AlarmId,
+    clip_id: Annotated[UUID, Path(alias="clipId")],
     staff: CurrentSecurity,
     resources: AppResources,
     session: DatabaseSession,
 ) -> FileResponse:
     """The clip's file. Logged."""
-    clip = await staff_service.get_clip(session, staff.name, id, clip_id)
+    clip = await staff_service.get_clip(session, staff.name, alarm_id, clip_id)
     return FileResponse(
         resources.media.get_path(clip.media_key),
         media_type=clip.media_type,
@@ -54,7 +55,7 @@ async def download_clip(
 
 @router.post("/{id}/resolve")
 async def resolve_alarm(
-    id: UUID,
+    alarm_id: AlarmId,
     staff: CurrentSecurity,
     resources: AppResources,
     session: DatabaseSession,
@@ -62,4 +63,4 @@ async def resolve_alarm(
 ) -> AlarmStatus:
     """Remove the alarm from the open list, and end capture on the phone."""
     note = resolution.note if resolution else None
-    return await staff_service.resolve_alarm(resources, session, staff.name, id, note)
+    return await staff_service.resolve_alarm(resources, session, staff.name, alarm_id, note)

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Path
 
 from pollpost.auth.dependencies import CurrentObserver
 from pollpost.dependencies import AppResources, DatabaseSession
@@ -15,6 +16,8 @@ from pollpost.tracking.schemas import (
 )
 
 router = APIRouter(tags=["tracking"])
+
+RequestId = Annotated[UUID, Path(alias="id")]
 
 
 @router.post("/tracking/points")
@@ -38,8 +41,11 @@ async def get_tracking_state(observer: CurrentObserver, resources: AppResources)
 
 @router.post("/location-requests/{id}/answer")
 async def answer_location_request(
-    id: UUID, answer: LocationAnswer, observer: CurrentObserver, session: DatabaseSession
+    request_id: RequestId,
+    answer: LocationAnswer,
+    observer: CurrentObserver,
+    session: DatabaseSession,
 ) -> LocationAnswerReceipt:
     """A point captured after the request expired is discarded, with the status `expired`."""
-    status = await location_requests.answer_request(session, observer.id, id, answer)
-    return LocationAnswerReceipt(id=id, status=status)
+    status = await location_requests.answer_request(session, observer.id, request_id, answer)
+    return LocationAnswerReceipt(id=request_id, status=status)

@@ -1,12 +1,12 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 
 from pollpost.auth.dependencies import CurrentSecurity
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.events.audience import Audience, ObserverCode
 from pollpost.tracking import access_log, location_requests, staff_service
+from pollpost.tracking.router import RequestId
 from pollpost.tracking.staff_schemas import (
     AccessLogEntryList,
     LocationRequestDetail,
@@ -42,9 +42,11 @@ async def list_tracked_observers(
     return TrackedObserverList(items=observers)
 
 
-@router.get("/observers/{observer_code}/points")
+@router.get("/observers/{observerCode}/points")
 async def list_observer_points(
-    observer_code: ObserverCode, staff: CurrentSecurity, session: DatabaseSession
+    observer_code: Annotated[ObserverCode, Path(alias="observerCode")],
+    staff: CurrentSecurity,
+    session: DatabaseSession,
 ) -> StoredPointList:
     """Every stored point of one observer, oldest first. Logged."""
     points = await staff_service.list_observer_points(session, staff.name, observer_code)
@@ -66,10 +68,10 @@ async def request_location(
 
 @router.get("/location-requests/{id}")
 async def get_location_request(
-    id: UUID, staff: CurrentSecurity, session: DatabaseSession
+    request_id: RequestId, staff: CurrentSecurity, session: DatabaseSession
 ) -> LocationRequestDetail:
     """Logged if the answer holds a point."""
-    return await location_requests.get_request(session, staff.name, id)
+    return await location_requests.get_request(session, staff.name, request_id)
 
 
 @router.get("/access-log")

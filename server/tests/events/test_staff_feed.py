@@ -93,7 +93,7 @@ async def test_coordinator_receives_incidents_but_no_alarms(
 
         frame = await receive_frame(socket, "alarm-changed", "incident-reported")
 
-    assert frame["incident"]["reportId"] == report_id
+    assert frame["incident"]["id"] == report_id
 
 
 async def test_snapshot_lists_incident_reports_only(server_url, security_headers, file_report):
