@@ -34,7 +34,7 @@ function QuizStep({ quiz, progress }: { quiz: Quiz; progress: Progress }): React
     return <ListRow title={title} subtitle={subtitle} leading={tile} />;
   }
   if (progress.isQuizPassed) {
-    const subtitle = t("training.steps.quizPassed", { percent: progress.bestScorePercent });
+    const subtitle = t("training.steps.quizPassed", { percent: progress.bestScorePercent ?? 0 });
     return <ListRow title={title} subtitle={subtitle} leading={DONE_TILE} />;
   }
   const values = { count: quiz.questions.length, percent: quiz.passPercent };
