@@ -5,6 +5,5 @@ const path = require("node:path");
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push("wasm");
-config.resolver.sourceExts.push("sql");
 
 module.exports = config;

@@ -95,7 +95,7 @@ export function createFakeCamera(
     },
     compressImage: (sourceUri) =>
       process.call(() => {
-        const uri = files.writeTemporaryFile(files.readTemporaryFile(sourceUri).slice());
+        const uri = files.writeTemporaryFile(files.takeTemporaryFile(sourceUri).slice());
         const size = getCompressedSize(process.state.getState().photoSize);
         compressedSizes.push(size);
         return { uri, ...size };

@@ -7,7 +7,8 @@ export interface FakeFiles {
   service: Files;
   /** Returns the address of a new temporary file. */
   writeTemporaryFile(bytes: Uint8Array): string;
-  readTemporaryFile(uri: string): Uint8Array;
+  /** Deletes a temporary file, and returns its content. */
+  takeTemporaryFile(uri: string): Uint8Array;
 }
 
 export function createFakeFiles(
@@ -30,13 +31,16 @@ export function createFakeFiles(
     return bytes;
   }
 
+  function takeTemporaryFile(uri: string): Uint8Array {
+    const bytes = readFile(temporaryFiles, uri);
+    temporaryFiles.delete(uri);
+    return bytes;
+  }
+
   return {
     service: {
       moveToDocuments: (sourceUri, path) =>
-        process.call(() => {
-          documents.set(path, readFile(temporaryFiles, sourceUri));
-          temporaryFiles.delete(sourceUri);
-        }),
+        process.call(() => void documents.set(path, takeTemporaryFile(sourceUri))),
       getUri: (path) => getUri(documents.get(path) ?? new Uint8Array()),
       getSize: (path) => documents.get(path)?.length ?? null,
       readBytes: (path, offset, length) => readFile(documents, path).slice(offset, offset + length),
@@ -55,6 +59,6 @@ export function createFakeFiles(
       temporaryFiles.set(getUri(bytes), bytes);
       return getUri(bytes);
     },
-    readTemporaryFile: (uri) => readFile(temporaryFiles, uri),
+    takeTemporaryFile,
   };
 }

@@ -1,6 +1,5 @@
 import { createListeners } from "@/lib/device/listeners";
 import type { Location, LocationFix, LocationMode } from "@/lib/device/location";
-import { runDetached } from "@/lib/log";
 
 import type { FakeProcess } from "./process";
 import type { FakeScheduler } from "./scheduler";
@@ -29,10 +28,7 @@ export function createFakeLocation(process: FakeProcess, scheduler: FakeSchedule
   function deliverFix(): void {
     if (!canGetFix(state.getState())) return;
     const fix = takeFix();
-    runDetached(
-      "The location task",
-      scheduler.runBackgroundTask(() => listeners.emit(fix)),
-    );
+    void scheduler.runBackgroundTask(() => listeners.emit(fix));
   }
 
   function scheduleFixes(task: PhoneState["locationTask"]): void {

@@ -1,4 +1,4 @@
-import { BACKGROUND_TASK_TIMEOUT_MS } from "@/lib/device/backgroundTask";
+import { createBackgroundTaskRunner } from "@/lib/device/backgroundTask";
 import type { DeviceClock } from "@/lib/device/clock";
 
 import type { FakeProcess } from "./process";
@@ -23,6 +23,7 @@ export function createFakeScheduler(
   isRecordingAudio: () => boolean,
 ): FakeScheduler {
   const overdueTimers = new Set<() => void>();
+  const runTask = createBackgroundTaskRunner(process.clock);
   let taskCount = 0;
 
   function canFireTimers(): boolean {
@@ -58,17 +59,9 @@ export function createFakeScheduler(
   async function runBackgroundTask(work: () => Promise<void>): Promise<void> {
     taskCount += 1;
     const cancelFrame = process.clock.setTimeout(fireOverdueTimers, FRAME_MS);
-    let cancelTimeout = (): void => {};
-    const timeout = new Promise<void>((resolve) => {
-      cancelTimeout = process.clock.setTimeout(resolve, BACKGROUND_TASK_TIMEOUT_MS);
-    });
-    try {
-      await Promise.race([work(), timeout]);
-    } finally {
-      cancelFrame();
-      cancelTimeout();
-      taskCount -= 1;
-    }
+    await runTask("A background task", work);
+    cancelFrame();
+    taskCount -= 1;
   }
 
   process.watch(

@@ -6,7 +6,7 @@ export interface ImageSize {
   height: number;
 }
 
-/** Writes an upright JPEG of `getCompressedSize` at `JPEG_QUALITY` to a new temporary file. */
+/** Writes an upright JPEG of `getCompressedSize` to a new temporary file, and deletes the source. */
 export type CompressImage = (sourceUri: string) => Promise<ImageSize & { uri: string }>;
 
 /** Scales an upright image down to `MAX_LONG_EDGE_PX` on its long edge, and never up. */

@@ -1,0 +1,17 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import { startPeriodicSync } from "@/lib/device/expo/periodicSync";
+import { createExpoServices } from "@/lib/device/expo/services";
+import { createWakeApp } from "@/lib/device/expo/wakeApp";
+import type { DeviceServices } from "@/lib/device/services";
+import { getAppRuntime, runBackgroundSync } from "@/lib/sync/appRuntime";
+
+// The background tasks are defined while this module loads: the system can start the app without
+// a screen, and it unregisters a task that is not defined by then.
+const wakeApp = createWakeApp(() => getAppRuntime(services).start());
+const services: DeviceServices = createExpoServices(wakeApp);
+startPeriodicSync(wakeApp, () => runBackgroundSync(services));
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,61 @@
+import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
+
+import type { Files, UploadFile } from "../files";
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function getFileWithParent(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const files: Files = {
+  async moveToDocuments(sourceUri, path) {
+    await new File(sourceUri).move(getFileWithParent(path), { overwrite: true });
+  },
+  getUri: (path) => getFile(path).uri,
+  getSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+  readBytes(path, offset, length) {
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  writeBytes: (path, bytes) => getFileWithParent(path).write(bytes),
+  listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    const entries = directory.exists ? directory.list() : [];
+    return entries
+      .filter((entry) => entry instanceof File)
+      .map((file) => `${directoryPath}/${file.name}`);
+  },
+  deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+};
+
+export const uploadFile: UploadFile = async (request) => {
+  const file = getFile(request.filePath);
+  if (!file.exists) throw new Error(`No file at filePath=${request.filePath}`);
+  return file.upload(request.url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: "file",
+    mimeType: request.mimeType,
+    parameters: request.fields,
+    headers: request.headers,
+    signal: request.signal,
+    onProgress: request.onProgress,
+    // The default session of iOS waits while offline instead of failing, and holds up the queue.
+    sessionType: "foreground",
+  });
+};
