@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { test as baseTest, expect } from "@playwright/test";
 
 import { i18n } from "@/lib/i18n/i18n";

@@ -98,6 +98,7 @@ async function prepare(): Promise<AudioRecording> {
   // The constructor takes flat options, and `prepareToRecordAsync` the nested ones.
   const { android, ios, web: _web, ...commonOptions } = RECORDING_OPTIONS;
   const platformOptions = Platform.OS === "ios" ? ios : android;
+  // eslint-disable-next-line import/namespace -- The rule cannot see a native module's members.
   const recorder = new AudioModule.AudioRecorder({ ...commonOptions, ...platformOptions });
   try {
     // Without options, iOS would reuse the previous file.
