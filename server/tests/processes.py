@@ -75,6 +75,9 @@ class ManagedProcess:
             os.killpg(self.process.pid, signal_number)
             self.process.wait()
 
+    def is_accepting_connections(self):
+        return self.port is None or is_port_open(self.port)
+
     def read_log(self):
         return self.log_path.read_text()
 
@@ -93,7 +96,7 @@ class ManagedProcess:
     def _is_ready(self):
         if self.process.poll() is not None:
             raise RuntimeError(f"{self.arguments} exited at start-up:\n{self.read_log()}")
-        return self.port is None or is_port_open(self.port)
+        return self.is_accepting_connections()
 
 
 class ApiProcess(ManagedProcess):
