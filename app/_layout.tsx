@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ErrorScreen } from "@/components/navigation/ErrorScreen";
+import { RootErrorScreen } from "@/components/navigation/RootErrorScreen";
 import { RootNavigator } from "@/components/navigation/RootNavigator";
 import { RootProviders } from "@/components/navigation/RootProviders";
 
@@ -12,7 +13,7 @@ export const unstable_settings = { screenErrorBoundary: ErrorScreen };
 export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
     <RootProviders>
-      <ErrorScreen {...props} />
+      <RootErrorScreen {...props} />
     </RootProviders>
   );
 }
