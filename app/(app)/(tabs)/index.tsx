@@ -9,6 +9,8 @@ import { useGreeting } from "@/hooks/useGreeting";
 import { useRefresh } from "@/hooks/useSync";
 
 import { PermissionsBanner } from "@/components/permissions/PermissionsBanner";
+import { IncidentButton } from "@/components/reports/IncidentButton";
+import { NextReportCard } from "@/components/reports/NextReportCard";
 import { SosHomeButton } from "@/components/sos/SosHomeButton";
 import { PackageTile } from "@/components/station/PackageTile";
 import { TrackingBanner } from "@/components/tracking/TrackingBanner";
@@ -30,8 +32,10 @@ export default function HomeScreen(): ReactNode {
       <TrackingBanner />
       <OfflineBanner />
       <LoadGate resource="forms">
+        <NextReportCard />
         <HomeTiles />
         <PackageTile />
+        <IncidentButton />
       </LoadGate>
     </Screen>
   );
