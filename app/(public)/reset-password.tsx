@@ -2,19 +2,23 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { FormTextField } from "@/components/auth/FormTextField";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IllustratedState } from "@/components/ui/IllustratedState";
+import { Illustration } from "@/components/ui/illustrations/Illustration";
 import { Screen } from "@/components/ui/Screen";
 import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useResetForm } from "@/hooks/useAccountForms";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { spacing } from "@/theme";
 
 export default function ResetPasswordScreen(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { login = "" } = useLocalSearchParams<{ login?: string }>();
   const { form, result, submit } = useResetForm(login);
   const { isSubmitting } = useFormState({ control: form.control });
@@ -37,6 +41,11 @@ export default function ResetPasswordScreen(): ReactNode {
   const failure = result === "offline" || result === "tooManyAttempts" ? result : "serverError";
   return (
     <Screen title={t("auth.reset.title")} gap={spacing.md}>
+      {!isNarrow && (
+        <View style={styles.illustration}>
+          <Illustration scene="mail" />
+        </View>
+      )}
       <Text isMuted>{t("auth.reset.introduction")}</Text>
       <FormTextField
         control={form.control}
@@ -67,3 +76,7 @@ export default function ResetPasswordScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignSelf: "center", marginVertical: spacing.xs },
+});

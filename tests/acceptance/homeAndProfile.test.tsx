@@ -2,13 +2,15 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { assignments } from "@/lib/db/schema/core";
-import { attemptHandler } from "@/lib/training/attempts";
 import { raiseAlarm } from "@/lib/sos/alarm";
+import { attemptHandler } from "@/lib/training/attempts";
 import { startApp } from "@tests/support/app";
 
 async function openHome() {
   const app = await startApp();
-  await app.openSignedIn(await app.server.createObserver({ full_name: "Amara Okafor" }, { number: "042" }));
+  await app.openSignedIn(
+    await app.server.createObserver({ full_name: "Amara Okafor" }, { number: "042" }),
+  );
   return app;
 }
 
@@ -20,7 +22,11 @@ async function openSignOut(app) {
 /** The server refuses this attempt, because its quiz does not exist. */
 function enqueueQuizAttempt(app) {
   const { outbox, services } = app.observer;
-  const payload = { quizId: services.createId(), answers: {}, submittedAt: new Date(app.getTime()).toISOString() };
+  const payload = {
+    quizId: services.createId(),
+    answers: {},
+    submittedAt: new Date(app.getTime()).toISOString(),
+  };
   return app.run(() => outbox.enqueue(attemptHandler, { id: services.createId(), payload }));
 }
 
@@ -44,9 +50,9 @@ describe("Home", () => {
 
   test("Retry repeats a first download that failed", async () => {
     const app = await startApp();
-    app.phone.network.injectFault("GET /forms", "loseRequest", Infinity);
+    const removeFault = app.phone.network.injectFault("GET /forms", "loseRequest", Infinity);
     await app.openSignedIn();
-    app.phone.network.clearFaults();
+    removeFault();
 
     await app.press("Retry");
 
@@ -155,7 +161,9 @@ describe("errors", () => {
     await breakHome(app);
     const sosButton = screen.getByRole("button", { name: "SOS" });
 
-    await app.run(() => fireEvent(sosButton, "accessibilityAction", { nativeEvent: { actionName: "activate" } }));
+    await app.run(() =>
+      fireEvent(sosButton, "accessibilityAction", { nativeEvent: { actionName: "activate" } }),
+    );
     await app.advance(4000);
 
     expect(await screen.findByText(/^Alarm active/)).toBeOnTheScreen();

@@ -24,7 +24,9 @@ async function submitSignIn(app, { observerCode, password } = app.account) {
 }
 
 function disableAccount({ server, account: { observerCode } }) {
-  return server.coordinator.POST("/staff/observers/{observerCode}/disable", { params: { path: { observerCode } } });
+  return server.coordinator.POST("/staff/observers/{observerCode}/disable", {
+    params: { path: { observerCode } },
+  });
 }
 
 async function expireSession(app) {
@@ -40,7 +42,9 @@ describe("the sign-in screen", () => {
     expect(screen.queryByText(/register|sign up|create/i)).toBeNull();
     expect(screen.queryAllByRole("link")).toEqual([]);
     expect(screen.getAllByRole("button")).toEqual(
-      ["Show password", "Sign in", "Forgot your password?"].map((name) => screen.getByRole("button", { name })),
+      ["Show password", "Sign in", "Forgot your password?"].map((name) =>
+        screen.getByRole("button", { name }),
+      ),
     );
   });
 
@@ -83,7 +87,7 @@ describe("the sign-in screen", () => {
 
   test("a throttled login is told to wait", async () => {
     const app = await openSignIn();
-    const body = { code: "too_many_attempts", detail: "Too many attempts" };
+    const body = JSON.stringify({ code: "too_many_attempts", detail: "Too many attempts" });
     app.phone.network.injectFault("POST /auth/login", { status: 429, body });
 
     await submitSignIn(app);

@@ -44,7 +44,8 @@ test("Home's first load", async ({ page, phone, capture }) => {
   await expect(page.getByText(t("common.loadFailed.offlineTitle"))).toBeVisible();
   await capture("home-load-failed-offline");
 
-  await phone.injectFault("GET /forms", { status: 503, body: { code: "unavailable", detail: "" } });
+  const body = JSON.stringify({ code: "unavailable", detail: "Unavailable" });
+  await phone.injectFault("GET /forms", { status: 503, body });
   await phone.set({ networkMode: "online" });
   await expect(page.getByText(t("common.loadFailed.title"))).toBeVisible();
   await capture("home-load-failed");
@@ -90,7 +91,7 @@ test("unknown route", async ({ page, phone, capture }) => {
 
 test("render error", async ({ page, phone, capture, expectedErrors }) => {
   expectedErrors.push(/TypeError/);
-  const body = { serverTime: new Date().toISOString() };
+  const body = JSON.stringify({ serverTime: new Date().toISOString() });
   await phone.injectFault("GET /me", { status: 200, body });
   await phone.signIn();
   await expect(page.getByText(t("common.renderError.title"))).toBeVisible();

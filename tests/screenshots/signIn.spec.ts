@@ -21,7 +21,8 @@ test("sign-in", async ({ page, phone, capture }) => {
   await expect(page.getByText(t("auth.failures.wrongCredentials.title"))).toBeVisible();
   await capture("sign-in-wrong-credentials");
 
-  await phone.injectFault("POST /auth/login", { status: 429, body: { code: "too_many_attempts", detail: "" } }, 1);
+  const body = JSON.stringify({ code: "too_many_attempts", detail: "Too many attempts" });
+  await phone.injectFault("POST /auth/login", { status: 429, body }, 1);
   await pressButton(page, t("auth.signIn"));
   await expect(page.getByText(t("auth.failures.tooManyAttempts.title"))).toBeVisible();
   await capture("sign-in-too-many-attempts");
