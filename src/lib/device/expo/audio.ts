@@ -14,7 +14,7 @@ import { systemClock } from "../systemClock";
 
 /** The level of digital silence. A live microphone in a quiet room reads far above it. */
 const SILENCE_DB = -160;
-const SILENCE_TIMEOUT_MS = 5000;
+const SILENCE_TIMEOUT_MS = 2000;
 
 const RECORDING_OPTIONS: RecordingOptions = {
   // iOS chooses the ADTS container by the extension.

@@ -25,14 +25,13 @@ function convertFix({ coords, timestamp }: ExpoLocation.LocationObject): Locatio
 
 function buildTaskOptions(options: LocationUpdateOptions): ExpoLocation.LocationTaskOptions {
   const { Accuracy } = ExpoLocation;
+  // With either system's defaults, a stationary phone gets no fix.
+  const androidOptions = { timeInterval: options.intervalMs, distanceInterval: 0 };
+  const iosOptions = { pausesUpdatesAutomatically: false, showsBackgroundLocationIndicator: true };
   return {
     // Android can lose distanceInterval, and only BestForNavigation has no default distance.
     accuracy: options.purpose === "sos" ? Accuracy.BestForNavigation : Accuracy.High,
-    ...Platform.select({
-      // With the default distanceInterval, a stationary phone gets no fix.
-      android: { timeInterval: options.intervalMs, distanceInterval: 0 },
-      ios: { pausesUpdatesAutomatically: false, showsBackgroundLocationIndicator: true },
-    }),
+    ...(Platform.OS === "ios" ? iosOptions : androidOptions),
     // Android refuses a foreground service from the background, but leaves a running one in place.
     ...(lifecycle.isForeground() && {
       foregroundService: {

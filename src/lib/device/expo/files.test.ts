@@ -1,0 +1,114 @@
+import { files, uploadFile } from "./files";
+
+const mockFile = {
+  exists: true,
+  size: 3,
+  parentDirectory: { create: jest.fn() },
+  delete: jest.fn(),
+  move: jest.fn(),
+  open: jest.fn(),
+  upload: jest.fn(),
+};
+
+jest.mock("expo-file-system", () => ({
+  File: jest.fn((...segments) => ({ ...mockFile, uri: segments.join("/") })),
+  Directory: jest.fn(() => ({ exists: false })),
+  FileMode: { ReadOnly: "r" },
+  Paths: { document: "file:///documents" },
+  UploadType: { MULTIPART: 1 },
+}));
+
+const UPLOAD = {
+  url: "https://api.example.org/reports/1/photos",
+  headers: { Authorization: "Bearer token" },
+  filePath: "photos/1.jpg",
+  mimeType: "image/jpeg",
+  fields: { id: "1" },
+  signal: new AbortController().signal,
+  onProgress() {},
+};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockFile.exists = true;
+});
+
+test("moveToDocuments creates the destination's directory", async () => {
+  await files.moveToDocuments("file:///cache/1.jpg", "photos/1.jpg");
+
+  expect(mockFile.parentDirectory.create).toHaveBeenCalledWith({
+    intermediates: true,
+    idempotent: true,
+  });
+  expect(mockFile.move.mock.lastCall[0].uri).toBe("file:///documents/photos/1.jpg");
+});
+
+test("moveToDocuments rejects when the move fails", async () => {
+  mockFile.move.mockRejectedValueOnce(new Error("Disk full"));
+
+  await expect(files.moveToDocuments("file:///cache/1.jpg", "1.jpg")).rejects.toThrow("Disk full");
+});
+
+test("readBytes reads from the offset through a read-only handle", () => {
+  const handle = {
+    offset: 0,
+    readBytes: (length) => Uint8Array.of(handle.offset, length),
+    close() {},
+  };
+  mockFile.open.mockReturnValue(handle);
+
+  expect(files.readBytes("a.aac", 7, 9)).toEqual(Uint8Array.of(7, 9));
+  expect(mockFile.open).toHaveBeenCalledWith("r");
+});
+
+test("readBytes closes the handle when the read fails", () => {
+  const close = jest.fn();
+  mockFile.open.mockReturnValue({
+    close,
+    readBytes() {
+      throw new Error("Read failed");
+    },
+  });
+
+  expect(() => files.readBytes("a.aac", 0, 1)).toThrow("Read failed");
+  expect(close).toHaveBeenCalled();
+});
+
+test("a missing directory has no files", () => {
+  expect(files.listFiles("photos")).toEqual([]);
+});
+
+test("an upload is multipart, in a foreground session", async () => {
+  await uploadFile(UPLOAD);
+
+  expect(mockFile.upload).toHaveBeenCalledWith(UPLOAD.url, {
+    uploadType: 1,
+    fieldName: "file",
+    mimeType: "image/jpeg",
+    parameters: { id: "1" },
+    headers: UPLOAD.headers,
+    signal: UPLOAD.signal,
+    onProgress: UPLOAD.onProgress,
+    sessionType: "foreground",
+  });
+});
+
+describe("a missing file", () => {
+  beforeEach(() => {
+    mockFile.exists = false;
+  });
+
+  test("has no size", () => {
+    expect(files.getSize("1.jpg")).toBeNull();
+  });
+
+  test("is not deleted", () => {
+    files.deleteFile("1.jpg");
+
+    expect(mockFile.delete).not.toHaveBeenCalled();
+  });
+
+  test("is not uploaded", async () => {
+    await expect(uploadFile(UPLOAD)).rejects.toThrow("filePath=photos/1.jpg");
+  });
+});
