@@ -38,7 +38,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/internal-regex": "^@(dev|tests)?/",
+    },
     rules: {
       eqeqeq: "error",
       "no-empty": "error",

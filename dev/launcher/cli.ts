@@ -1,4 +1,5 @@
 // `npm run pollpost -- <command>`: the server's CLI, with the settings of `npm run dev`.
-import { runPythonModule } from "./prepare";
+import { runPython } from "./prepare";
+import { SERVER_DIRECTORY } from "./python";
 
-runPythonModule("pollpost.cli", ...process.argv.slice(2));
+runPython(`${SERVER_DIRECTORY}/.venv/bin/pollpost`, ...process.argv.slice(2));

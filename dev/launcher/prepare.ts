@@ -11,12 +11,12 @@ function exitWithMessage(message: string): never {
   process.exit(1);
 }
 
-/** Runs a Python module with the server's settings, and exits if it fails. */
-export function runPythonModule(...moduleArguments: string[]): void {
+/** Runs Python with the server's settings, and exits if it fails. */
+export function runPython(...pythonArguments: string[]): void {
   if (!existsSync(PYTHON)) {
     exitWithMessage("The server's packages are missing. Run: poetry -C server install");
   }
-  const { status } = spawnSync(PYTHON, ["-m", ...moduleArguments], {
+  const { status } = spawnSync(PYTHON, pythonArguments, {
     cwd: process.env.INIT_CWD,
     env: serverEnvironment,
     stdio: "inherit",
@@ -38,7 +38,7 @@ async function assertPortFree(port: number): Promise<void> {
 export async function prepareServer(): Promise<void> {
   for (const port of Object.values(ports)) await assertPortFree(port);
   mkdirSync(dataDirectory, { recursive: true });
-  runPythonModule("prepare_services");
-  runPythonModule("alembic", "--config", `${SERVER_DIRECTORY}/alembic.ini`, "upgrade", "head");
-  runPythonModule("seed");
+  runPython("-m", "prepare_services");
+  runPython("-m", "alembic", "--config", `${SERVER_DIRECTORY}/alembic.ini`, "upgrade", "head");
+  runPython("-m", "seed");
 }

@@ -3,6 +3,7 @@ import { ApiError, isRequestError } from "@/lib/api/errors";
 import { readData } from "@/lib/api/responses";
 import type { Schemas } from "@/lib/api/types";
 import type { DeviceServices } from "@/lib/device/services";
+import { i18n } from "@/lib/i18n/i18n";
 
 export type AccountFailure =
   "wrongCredentials" | "disabled" | "tooManyAttempts" | "offline" | "serverError";
@@ -37,6 +38,7 @@ export async function requestPasswordReset(
   services: DeviceServices,
   login: string,
 ): Promise<AccountFailure | null> {
-  const call = createAnonymousClient(services).POST("/auth/reset", { body: { login } });
+  const body = { login, language: i18n.language };
+  const call = createAnonymousClient(services).POST("/auth/reset", { body });
   return call.then(() => null, getAccountFailure);
 }

@@ -77,5 +77,5 @@ export async function openObserverRuntime(options: ObserverOptions): Promise<Obs
     context.authorization.setState({ isAuthorized: false });
   }
 
-  return { ...context, safety, synchronizer, close };
+  return Object.assign(context, { safety, synchronizer, close });
 }
