@@ -5,6 +5,7 @@ from pollpost.auth import router as auth_router
 from pollpost.devices import router as devices_router
 from pollpost.events import router as events_router
 from pollpost.events import staff_router as events_staff_router
+from pollpost.imports import staff_router as imports_staff_router
 from pollpost.messages import router as messages_router
 from pollpost.messages import staff_router as messages_staff_router
 from pollpost.packages import router as packages_router
@@ -41,6 +42,7 @@ STAFF_ROUTERS = [
     tracking_staff_router.router,
     events_staff_router.router,
     roster_staff_router.router,
+    imports_staff_router.router,
     training_staff_router.router,
     messages_staff_router.router,
     packages_staff_router.router,

@@ -6,7 +6,17 @@ from typing import Annotated
 
 import typer
 
-from pollpost.cli import messages, packages, reports, roster, sos, staff_keys, tracking, training
+from pollpost.cli import (
+    imports,
+    messages,
+    packages,
+    reports,
+    roster,
+    sos,
+    staff_keys,
+    tracking,
+    training,
+)
 from pollpost.main import create_app
 
 app = typer.Typer(
@@ -17,7 +27,7 @@ app = typer.Typer(
     pretty_exceptions_show_locals=False,
 )
 
-for group in (roster, packages, staff_keys, reports, training, messages, tracking, sos):
+for group in (imports, roster, packages, staff_keys, reports, training, messages, tracking, sos):
     app.add_typer(group.app)
 
 

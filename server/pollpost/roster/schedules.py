@@ -1,6 +1,6 @@
 """An observer's schedule is the union of the items of the four scopes that contain them."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -8,12 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.roster.models import ScheduleItem, Station
 from pollpost.roster.queries import match_any
+from pollpost.roster.stations import normalize_name
 
 EVERYONE_SCOPE = "everyone"
 
 
 def format_municipality_scope(station: Station) -> str:
-    return f"municipality:{station.region}/{station.municipality}".casefold()
+    return normalize_name(f"municipality:{station.region}/{station.municipality}")
 
 
 def format_station_scope(station: Station) -> str:
@@ -41,9 +42,8 @@ async def list_schedule_items(
     return items.all()
 
 
-async def replace_schedule_items(
-    session: AsyncSession, scopes: Collection[str], items: Sequence[ScheduleItem]
-) -> None:
-    """The caller commits."""
+async def replace_schedule_items(session: AsyncSession, items: Sequence[ScheduleItem]) -> None:
+    """Replace all items of the scopes that `items` name. The caller commits."""
+    scopes = {item.scope for item in items}
     await session.execute(delete(ScheduleItem).where(match_any(ScheduleItem.scope, scopes)))
     session.add_all(items)

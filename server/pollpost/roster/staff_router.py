@@ -1,3 +1,72 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["roster"])
+from fastapi import APIRouter, Depends, Path, Query
+
+from pollpost.auth.dependencies import require_coordinator
+from pollpost.auth.schemas import ObserverProfile
+from pollpost.dependencies import AppResources, DatabaseSession
+from pollpost.events.audience import Audience
+from pollpost.roster import accounts, listing, readiness
+from pollpost.roster.models import ObserverStatus
+from pollpost.roster.staff_schemas import (
+    Credentials,
+    CredentialsList,
+    ObserverCreate,
+    ReadinessList,
+    Roster,
+    StationReference,
+)
+
+router = APIRouter(tags=["roster"], dependencies=[Depends(require_coordinator)])
+
+ObserverCodePath = Annotated[str, Path(alias="observerCode")]
+
+
+@router.get("/observers")
+async def list_observers(
+    audience: Annotated[Audience, Query()], session: DatabaseSession
+) -> Roster:
+    return await listing.list_observers(session, audience)
+
+
+@router.get("/unready-observers")
+async def list_unready_observers(
+    audience: Annotated[Audience, Query()], session: DatabaseSession
+) -> ReadinessList:
+    return await readiness.list_unready_observers(session, audience)
+
+
+@router.post("/observers")
+async def create_observer(request: ObserverCreate, resources: AppResources) -> Credentials:
+    return await accounts.create_observer(resources, request)
+
+
+@router.post("/observers/{observerCode}/disable")
+async def disable_observer(code: ObserverCodePath, resources: AppResources) -> ObserverProfile:
+    observer = await accounts.set_observer_status(resources, code, ObserverStatus.DISABLED)
+    return ObserverProfile.model_validate(observer)
+
+
+@router.post("/observers/{observerCode}/enable")
+async def enable_observer(code: ObserverCodePath, resources: AppResources) -> ObserverProfile:
+    observer = await accounts.set_observer_status(resources, code, ObserverStatus.ACTIVE)
+    return ObserverProfile.model_validate(observer)
+
+
+@router.post("/observers/{observerCode}/reassign")
+async def reassign_observer(
+    code: ObserverCodePath, station: StationReference, resources: AppResources
+) -> ObserverProfile:
+    observer = await accounts.reassign_observer(resources, code, station)
+    return ObserverProfile.model_validate(observer)
+
+
+@router.post("/observers/{observerCode}/reset-password")
+async def reset_observer_password(code: ObserverCodePath, resources: AppResources) -> Credentials:
+    return await accounts.reset_password(resources, code)
+
+
+@router.post("/credentials")
+async def reissue_credentials(audience: Audience, resources: AppResources) -> CredentialsList:
+    """New passwords for those who have never signed in, such as after a lost import response."""
+    return CredentialsList(items=await accounts.reissue_credentials(resources, audience))

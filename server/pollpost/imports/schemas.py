@@ -1,0 +1,43 @@
+from pydantic import Field
+
+from pollpost.imports.cells import DateOrder
+from pollpost.roster.phones import PhoneRegion
+from pollpost.roster.staff_schemas import Credentials
+from pollpost.schemas import ApiModel, StaffInputModel
+
+
+class ImportOptions(StaffInputModel):
+    dry_run: bool = False
+    column_map: list[str] = Field(default_factory=list)
+    """Entries such as `number=precinct_id`: the import's column, then the file's header."""
+    encoding: str | None = None
+    """Of a CSV file. Detected by default."""
+    sheet: str | None = None
+    """Needed where several sheets of a workbook have the columns."""
+    date_order: DateOrder | None = None
+    """Needed for dates such as 03/04/2027."""
+    phone_region: PhoneRegion | None = None
+    """The country of numbers without a country code. Defaults to that of TEAM_PHONE."""
+
+
+class ImportSource(ApiModel):
+    """How the file was read."""
+
+    encoding: str | None
+    sheet_name: str | None
+    ignored_columns: list[str]
+
+
+class ImportSummary(ApiModel):
+    source: ImportSource
+    row_count: int
+
+
+class RecordImportSummary(ImportSummary):
+    created_count: int
+    updated_count: int
+
+
+class ObserverImportSummary(RecordImportSummary):
+    credentials: list[Credentials]
+    """Of the new accounts, and empty in a dry run. The passwords cannot be read again."""
