@@ -34,14 +34,13 @@ async def archive_earlier_forms(session: AsyncSession, form_keys: list[str]) -> 
         await session.execute(delete(Report).where(Report.id == get_seeded_report_id(form.id)))
         form.form_key = f"{form.form_key}-{form.id.hex[:8]}"
         form.is_withdrawn = True
-    await session.flush()
 
 
 async def seed_forms(resources: Resources, observer: Observer, now: datetime) -> None:
     publications = [build_publication(form, now) for form in read_seed_file("forms.json")]
-    async with resources.create_session() as session:
+    async with resources.create_session.begin() as session:
         await archive_earlier_forms(session, [form.form_key for form in publications])
-        opening_form, *_ = await publish_forms(session, publications)
+    opening_form, *_ = await publish_forms(resources, publications)
 
     opens_at = publications[0].opens_at
     submission = ReportSubmission(
