@@ -49,7 +49,13 @@ services:
       # Safe only while the proxy is the sole way in: never publish this service's port.
       FORWARDED_ALLOW_IPS: "*"
     healthcheck:
-      test: [CMD, python, -c, "import httpx; httpx.get('http://127.0.0.1:8000/health').raise_for_status()"]
+      test:
+        [
+          CMD,
+          python,
+          -c,
+          "import httpx; httpx.get('http://127.0.0.1:8000/health').raise_for_status()",
+        ]
       interval: 30s
     ulimits: *socket-limits
 

@@ -37,7 +37,7 @@ class Settings(DatabaseSettings):
 
     push_gateway_url: HttpUrl | None = None
     push_gateway_token: SecretStr | None = None
-    push_ios_topic: str | None = None
+    push_ios_topic: str = "org.pollpost.observer"
 
     location_retention_days: int = Field(default=30, ge=1)
 

@@ -93,6 +93,8 @@ def _build_android_payload(event: PushedEvent) -> dict[str, Any]:
     data = {"body": event.model_dump_json()}
     if isinstance(event, MessageEvent):
         data |= {"title": event.title, "message": event.body, "channelId": _ANDROID_CHANNEL_ID}
+        # Replaces the notification that the app raised for the same event on its WebSocket.
+        data["tag"] = str(event.message_id)
     return {"priority": "high", "data": data}
 
 
@@ -107,6 +109,7 @@ def _build_ios_payload(
     }
     if isinstance(event, MessageEvent):
         title, message = event.title, event.body
+        payload["collapse_id"] = str(event.message_id)
     elif isinstance(event, TrackingChangedEvent) and event.enabled:
         # iOS rations silent pushes, and sustains only tracking that started in the foreground.
         title, message = _TRACKING_ALERTS.get(language, _TRACKING_ALERTS["en"])

@@ -32,11 +32,11 @@ class PushBatch(BaseModel):
     """Names sessions rather than tokens, so that a phone that signs out meanwhile is skipped."""
 
     event: PushedEvent = Field(discriminator="type")
-    session_ids: list[UUID]
+    session_ids: list[str]
     expires_at: datetime
 
 
-def add_push_jobs(session: AsyncSession, event: PushedEvent, session_ids: list[UUID]) -> None:
+def add_push_jobs(session: AsyncSession, event: PushedEvent, session_ids: list[str]) -> None:
     """The caller commits."""
     expires_at = get_current_time() + PUSH_LIFETIME
     for start_index in range(0, len(session_ids), MAX_TOKENS_PER_NOTIFICATION):
@@ -65,7 +65,7 @@ async def run_push_job(resources: Resources, payload: dict[str, Any]) -> None:
     async with resources.create_session.begin() as session:
         await remove_push_tokens(session, invalid_tokens)
         # A smaller job, so that the phones that received the push do not receive it again.
-        if retry_ids := [device.id for device in devices if device.push_token in retry_tokens]:
+        if retry_ids := [str(device.id) for device in devices if device.push_token in retry_tokens]:
             _add_batch(session, batch.model_copy(update={"session_ids": retry_ids}))
 
 
@@ -79,13 +79,13 @@ def _add_batch(session: AsyncSession, batch: PushBatch) -> None:
     )
 
 
-async def _list_devices(resources: Resources, session_ids: list[UUID]) -> Sequence[ObserverSession]:
+async def _list_devices(resources: Resources, session_ids: list[str]) -> Sequence[ObserverSession]:
     async with resources.create_session() as session:
         devices = await session.scalars(
             select(ObserverSession)
             .join(Observer)
-            .where(ObserverSession.id.in_(session_ids), ObserverSession.push_token.is_not(None))
-            .where(build_valid_session_filter())
+            .where(ObserverSession.id.in_(map(UUID, session_ids)))
+            .where(ObserverSession.push_token.is_not(None), build_valid_session_filter())
         )
         return devices.all()
 

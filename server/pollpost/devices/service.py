@@ -3,14 +3,13 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, and_, cast, func, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
 from pollpost.clock import get_current_time
 from pollpost.devices.schemas import Device
 from pollpost.roster.models import Observer, ObserverStatus
-from pollpost.roster.queries import match_any
 
 
 async def update_device(session: AsyncSession, session_id: UUID, device: Device) -> None:
@@ -41,9 +40,13 @@ def build_valid_session_filter() -> ColumnElement[bool]:
     )
 
 
-async def filter_valid_session_ids(
-    session: AsyncSession, session_ids: Collection[UUID]
-) -> set[UUID]:
-    is_listed = match_any(ObserverSession.id, session_ids)
-    statement = select(ObserverSession.id).join(Observer)
-    return set(await session.scalars(statement.where(is_listed, build_valid_session_filter())))
+async def list_invalid_session_ids(session: AsyncSession, session_ids: Collection[str]) -> set[str]:
+    """Those of `session_ids` that were revoked, expired or belong to a disabled observer."""
+    listed = func.unnest(literal(list(session_ids), ARRAY(Text))).column_valued()
+    is_valid = (
+        select(ObserverSession.id)
+        .join(Observer)
+        .where(ObserverSession.id == cast(listed, Uuid), build_valid_session_filter())
+        .exists()
+    )
+    return set(await session.scalars(select(listed).where(~is_valid)))

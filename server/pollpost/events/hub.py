@@ -8,7 +8,7 @@ from typing import NoReturn
 from uuid import UUID
 
 from pollpost.auth.sessions import AuthenticatedObserver
-from pollpost.devices.service import filter_valid_session_ids
+from pollpost.devices.service import list_invalid_session_ids
 from pollpost.errors import UnauthorizedError
 from pollpost.events.channels import Channel
 from pollpost.events.publishing import ObserverDelivery, get_sync_within_sec
@@ -48,21 +48,22 @@ class Subscription:
 class EventHub:
     def __init__(self, resources: Resources) -> None:
         self._resources = resources
-        self._subscriptions_by_session_id: dict[UUID, list[Subscription]] = {}
+        self._subscriptions_by_session_id: dict[str, list[Subscription]] = {}
         self._alarm_observer_ids: set[UUID] = set()
 
     @contextmanager
     def subscribe(self, observer: AuthenticatedObserver) -> Iterator[Subscription]:
         subscription = Subscription(observer)
         subscription.add_frame(HeartbeatEvent().model_dump_json())
-        subscriptions = self._subscriptions_by_session_id.setdefault(observer.session_id, [])
+        session_id = str(observer.session_id)
+        subscriptions = self._subscriptions_by_session_id.setdefault(session_id, [])
         subscriptions.append(subscription)
         try:
             yield subscription
         finally:
             subscriptions.remove(subscription)
             if not subscriptions:
-                del self._subscriptions_by_session_id[observer.session_id]
+                del self._subscriptions_by_session_id[session_id]
 
     async def forward_events(self) -> NoReturn:
         await self._resources.channels.listen(
@@ -92,8 +93,8 @@ class EventHub:
             return
         async with self._resources.create_session() as session:
             self._alarm_observer_ids = await list_observer_ids_with_active_alarm(session)
-            valid_session_ids = await filter_valid_session_ids(session, session_ids)
-        for subscription in self._get_subscriptions(session_ids - valid_session_ids):
+            invalid_session_ids = await list_invalid_session_ids(session, session_ids)
+        for subscription in self._get_subscriptions(invalid_session_ids):
             subscription.revoke()
 
     def _deliver_event(self, message: bytes) -> None:
@@ -109,6 +110,6 @@ class EventHub:
         for subscription in self._get_subscriptions(session_ids):
             subscription.add_frame(frame)
 
-    def _get_subscriptions(self, session_ids: Iterable[UUID]) -> Iterator[Subscription]:
+    def _get_subscriptions(self, session_ids: Iterable[str]) -> Iterator[Subscription]:
         for session_id in session_ids:
             yield from self._subscriptions_by_session_id.get(session_id, [])

@@ -4,7 +4,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import select
+from sqlalchemy import Text, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
@@ -22,7 +22,7 @@ MAX_SYNC_WITHIN_SEC = 300
 
 class ObserverDelivery(BaseModel):
     frame: str
-    session_ids: list[UUID]
+    session_ids: list[str]
 
 
 class StaffSignal(BaseModel, frozen=True):
@@ -42,14 +42,8 @@ async def commit_and_publish(
 
     Takes two SQL statements for an audience of any size, and does not wait for Redis.
     """
-    result = await session.execute(
-        select(ObserverSession.id, ObserverSession.push_token.is_not(None))
-        .join(Observer)
-        .where(build_observer_filter(audience), build_valid_session_filter())
-    )
-    recipients = result.all()
-    event = event.model_copy(update={"sync_within_sec": get_sync_within_sec(len(recipients))})
-    push_session_ids = [session_id for session_id, has_token in recipients if has_token]
+    session_ids, push_session_ids = await _list_recipients(session, audience)
+    event = event.model_copy(update={"sync_within_sec": get_sync_within_sec(len(session_ids))})
 
     if resources.settings.push_gateway_url and push_session_ids and isinstance(event, PushedEvent):
         add_push_jobs(session, event, push_session_ids)
@@ -58,7 +52,6 @@ async def commit_and_publish(
     else:
         await session.commit()
 
-    session_ids = [session_id for session_id, _ in recipients]
     delivery = ObserverDelivery(frame=event.model_dump_json(), session_ids=session_ids)
     resources.channels.publish(Channel.OBSERVERS, delivery.model_dump_json())
 
@@ -77,3 +70,18 @@ def publish_incident(resources: Resources, report_id: UUID) -> None:
     """Call after the commit. Neither blocks nor fails if Redis is down."""
     signal = StaffSignal(kind="incident", id=report_id)
     resources.channels.publish(Channel.STAFF, signal.model_dump_json())
+
+
+async def _list_recipients(
+    session: AsyncSession, audience: Audience
+) -> tuple[list[str], list[str]]:
+    """Return the ids of the audience's valid sessions, and of those that have a push token."""
+    # Arrays of text: building 40,000 rows and UUID objects would stall the event loop.
+    ids = func.array_agg(ObserverSession.id.cast(Text))
+    result = await session.execute(
+        select(ids, ids.filter(ObserverSession.push_token.is_not(None)))
+        .join_from(ObserverSession, Observer)
+        .where(build_observer_filter(audience), build_valid_session_filter())
+    )
+    session_ids, push_session_ids = result.one()
+    return list(session_ids or []), list(push_session_ids or [])

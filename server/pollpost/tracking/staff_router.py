@@ -4,7 +4,7 @@ from fastapi import APIRouter, Path, Query
 
 from pollpost.auth.dependencies import CurrentSecurity
 from pollpost.dependencies import AppResources, DatabaseSession
-from pollpost.events.audience import Audience, ObserverCode
+from pollpost.events.audience import ObserverCode
 from pollpost.tracking import access_log, location_requests, staff_service
 from pollpost.tracking.router import RequestId
 from pollpost.tracking.staff_schemas import (
@@ -13,6 +13,7 @@ from pollpost.tracking.staff_schemas import (
     LocationRequestInput,
     StoredPointList,
     TrackedObserverList,
+    TrackedObserverQuery,
     TrackingSwitch,
     TrackingSwitchResult,
 )
@@ -35,10 +36,12 @@ async def switch_tracking(
 
 @router.get("/tracking")
 async def list_tracked_observers(
-    audience: Annotated[Audience, Query()], staff: CurrentSecurity, session: DatabaseSession
+    query: Annotated[TrackedObserverQuery, Query()],
+    staff: CurrentSecurity,
+    session: DatabaseSession,
 ) -> TrackedObserverList:
-    """The audience's observers whose tracking is on, each with the latest point. Logged."""
-    observers = await staff_service.list_tracked_observers(session, staff.name, audience)
+    """The audience's tracked observers with their latest points, by code, 500 a page. Logged."""
+    observers = await staff_service.list_tracked_observers(session, staff.name, query)
     return TrackedObserverList(items=observers)
 
 

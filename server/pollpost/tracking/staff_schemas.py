@@ -53,6 +53,11 @@ class TrackingSwitchResult(ApiModel):
     ends_at: datetime | None
 
 
+class TrackedObserverQuery(Audience):
+    after_code: ObserverCode | None = None
+    """The last observer code of the previous page."""
+
+
 class TrackedObserver(ApiModel):
     observer: ObserverContact
     ends_at: datetime

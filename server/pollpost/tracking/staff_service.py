@@ -10,7 +10,6 @@ from pollpost.auth.models import ObserverSession
 from pollpost.clock import get_current_time
 from pollpost.errors import InvalidInputError
 from pollpost.events.audience import (
-    Audience,
     build_observer_filter,
     format_audience,
     select_observer_ids,
@@ -25,10 +24,16 @@ from pollpost.tracking.access_log import record_access
 from pollpost.tracking.models import AccessAction, LocationPoint, TrackingSession
 from pollpost.tracking.points import build_latest_point_alias
 from pollpost.tracking.schemas import DEFAULT_INTERVAL_SEC
-from pollpost.tracking.staff_schemas import TrackedObserver, TrackingSwitch, TrackingSwitchResult
+from pollpost.tracking.staff_schemas import (
+    TrackedObserver,
+    TrackedObserverQuery,
+    TrackingSwitch,
+    TrackingSwitchResult,
+)
 
 DEFAULT_TRACKING_DURATION = timedelta(hours=24)
 MAX_TRACKING_DURATION = timedelta(days=7)
+TRACKED_OBSERVER_PAGE_SIZE = 500
 
 
 async def switch_tracking(
@@ -65,10 +70,11 @@ async def switch_tracking(
 
 
 async def list_tracked_observers(
-    session: AsyncSession, staff_name: str, audience: Audience
+    session: AsyncSession, staff_name: str, query: TrackedObserverQuery
 ) -> list[TrackedObserver]:
-    await validate_audience(session, audience)
-    await record_access(session, staff_name, AccessAction.LIST_LOCATIONS, format_audience(audience))
+    """One page, by observer code."""
+    await validate_audience(session, query)
+    await record_access(session, staff_name, AccessAction.LIST_LOCATIONS, format_audience(query))
     last_point = build_latest_point_alias(LocationPoint.observer_id == Observer.id)
     rows = await session.execute(
         select(
@@ -80,8 +86,10 @@ async def list_tracked_observers(
         .select_from(Observer)
         .join(TrackingSession)
         .outerjoin(last_point, true())
-        .where(build_observer_filter(audience), TrackingSession.ends_at > get_current_time())
+        .where(build_observer_filter(query), TrackingSession.ends_at > get_current_time())
+        .where(Observer.observer_code > (query.after_code or ""))
         .order_by(Observer.observer_code)
+        .limit(TRACKED_OBSERVER_PAGE_SIZE)
     )
     return [
         TrackedObserver(observer=observer, ends_at=ends_at, tracking_mode=mode, last_point=point)

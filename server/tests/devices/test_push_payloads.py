@@ -34,6 +34,7 @@ async def test_android_message_is_data_only_with_the_event_as_a_string(capture_n
         "title": MESSAGE.title,
         "message": MESSAGE.body,
         "channelId": "messages",
+        "tag": str(MESSAGE.message_id),
         "body": MESSAGE.model_dump_json(),
     }
 
@@ -50,6 +51,7 @@ async def test_ios_message_is_an_alert_with_the_event_as_an_object(capture_notif
     assert (notification["platform"], notification["topic"]) == (1, "org.example.pollpost")
     assert (notification["title"], notification["message"]) == (MESSAGE.title, MESSAGE.body)
     assert notification["data"] == {"body": MESSAGE.model_dump(mode="json")}
+    assert notification["collapse_id"] == str(MESSAGE.message_id)
 
 
 @pytest.mark.parametrize("event", [LocationRequestEvent(), TrackingChangedEvent(enabled=False)])

@@ -37,16 +37,20 @@ async def test_new_alarm_arrives_live(server_url, client, observer_headers, secu
 
 
 async def test_new_point_arrives_live(server_url, client, observer_headers, security_headers):
-    alarm_id = await start_alarm(client, observer_headers)
     async with connect_staff(server_url, security_headers) as socket:
+        alarm_id = await start_alarm(client, observer_headers)
+        await receive_frame(socket, "alarm-changed")
+
         await post_alarm_points(client, observer_headers, alarm_id, build_point(lat=50.06))
 
         assert (await receive_frame(socket, "alarm-changed"))["alarm"]["lastPoint"]["lat"] == 50.06
 
 
 async def test_resolution_arrives_live(server_url, client, observer_headers, security_headers):
-    alarm_id = await start_alarm(client, observer_headers)
     async with connect_staff(server_url, security_headers) as socket:
+        alarm_id = await start_alarm(client, observer_headers)
+        await receive_frame(socket, "alarm-changed")
+
         await resolve_alarm(client, security_headers, alarm_id)
 
         assert (await receive_frame(socket, "alarm-changed"))["alarm"]["closedAt"] is not None
@@ -106,8 +110,10 @@ async def test_snapshot_lists_incident_reports_only(server_url, security_headers
 
 
 async def test_feed_logs_each_alarm_once(server_url, client, observer_headers, security_headers):
-    alarm_id = await start_alarm(client, observer_headers)
     async with connect_staff(server_url, security_headers) as socket:
+        alarm_id = await start_alarm(client, observer_headers)
+        await receive_frame(socket, "alarm-changed")
+
         await stop_alarm(client, observer_headers, alarm_id)
         await receive_frame(socket, "alarm-changed")
 

@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from pollpost.clock import get_current_time
+from pollpost.tracking import staff_service
 from tests.devices.support import update_device
 from tests.factories import create_observer
 from tests.sos.support import build_point, format_time, start_alarm
@@ -127,3 +128,18 @@ async def test_team_sees_each_tracked_observer_with_last_point_and_mode(
     [item] = response.json()["items"]
     assert item["observer"]["observerCode"] == observer.observer_code
     assert (item["lastPoint"]["id"], item["trackingMode"]) == (points[1]["id"], "degraded")
+
+
+async def test_tracked_observers_are_paged_by_code(
+    client, resources, security_headers, monkeypatch
+):
+    monkeypatch.setattr(staff_service, "TRACKED_OBSERVER_PAGE_SIZE", 1)
+    for code in ("CCCC", "AAAA", "BBBB"):
+        await create_observer(resources, observer_code=code)
+    await switch_tracking(client, security_headers, enabled=True)
+
+    response = await client.get(
+        "/staff/tracking?everyone=true&afterCode=AAAA", headers=security_headers
+    )
+
+    assert [item["observer"]["observerCode"] for item in response.json()["items"]] == ["BBBB"]
