@@ -63,7 +63,9 @@ export function ArmingView({ startedAt }: { startedAt: number }): ReactNode {
     const timing = { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
     progress.set(withTiming(0, timing));
   }, [observer, progress, sendsAt]);
-  useEffect(() => observer.services.playHaptic("impact"), [observer, seconds]);
+  useEffect(() => {
+    observer.services.playHaptic("impact");
+  }, [observer, seconds]);
 
   return (
     <>

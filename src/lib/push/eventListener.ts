@@ -43,8 +43,8 @@ export function startEventListener(
     if (isAboutLocation && !lifecycle.isForeground()) return context.sync();
     delayedSync.schedule(event.syncWithinSec);
 
-    // The operating system has already shown a message that came as a push.
-    if (event.type === "message" && source === "socket") {
+    // The operating system shows a push by itself, but only while the app is in the background.
+    if (event.type === "message" && (source === "socket" || lifecycle.isForeground())) {
       const { type, messageId, title, body } = event;
       const data = { type, messageId };
       await notifications.show({ id: messageId, channel: "messages", title, body, data });

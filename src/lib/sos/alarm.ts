@@ -1,5 +1,5 @@
 import type { ObserverContext } from "@/lib/observer/context";
-import { createPoint, getLatestFix, isFresh, type Point } from "@/lib/tracking/fixes";
+import { createPoint, getLatestFix, type Point } from "@/lib/tracking/fixes";
 import { getSlotTime, isPointDue } from "@/lib/tracking/throttle";
 
 import { alarmPointHandler, alarmStartHandler, alarmStopHandler } from "./alarmHandlers";
@@ -25,22 +25,20 @@ export function cancelAlarm(context: ObserverContext): void {
   updateAlarm(context, alarm.id, { state: "cancelled", endedAt: context.serverClock.getTime() });
 }
 
-/** Returns the next point and the throttle's new state, or null if no point is due. */
+/**
+ * Returns the latest fix as a point if one is due. The throttle runs on the fixes' own times, so
+ * no fix goes twice, and the first fresh fix follows an old one at once.
+ */
 function takePoint(
   context: ObserverContext,
-  { lastSlotAt, lastFixTimestamp }: Alarm,
-): { point: Point; changes: Partial<Alarm> } | null {
+  { lastSlotAt }: Alarm,
+): { point: Point; slotAt: number } | null {
   const fix = getLatestFix(context);
-  const now = context.serverClock.getTime();
-  if (!fix || fix.timestamp === lastFixTimestamp) return null;
-  if (!isPointDue(lastSlotAt, now, POINT_INTERVAL_MS)) return null;
-  // An old fix uses no slot, so the first fresh one follows it at once.
-  const isFirstAndOld = lastFixTimestamp === null && !isFresh(context, fix);
-  const slotAt = isFirstAndOld ? null : getSlotTime(lastSlotAt, now, POINT_INTERVAL_MS);
-  return {
-    point: createPoint(context, fix),
-    changes: { lastSlotAt: slotAt, lastFixTimestamp: fix.timestamp },
-  };
+  if (!fix) return null;
+  const capturedAt = context.serverClock.convertDeviceTime(fix.timestamp);
+  if (!isPointDue(lastSlotAt, capturedAt, POINT_INTERVAL_MS)) return null;
+  const slotAt = getSlotTime(lastSlotAt, capturedAt, POINT_INTERVAL_MS);
+  return { point: createPoint(context, fix), slotAt };
 }
 
 function activateAlarm(context: ObserverContext, alarm: Alarm): void {
@@ -49,7 +47,7 @@ function activateAlarm(context: ObserverContext, alarm: Alarm): void {
   const payload = { id, startedAt: new Date(alarm.startedAt).toISOString(), point: first?.point };
   getUrgentQueue(context).enqueue(alarmStartHandler, { id, payload });
   const activatedAt = context.serverClock.getTime();
-  updateAlarm(context, id, { ...first?.changes, state: "active", activatedAt });
+  updateAlarm(context, id, { state: "active", activatedAt, lastSlotAt: first?.slotAt ?? null });
 }
 
 export function activateAlarmIfDue(context: ObserverContext): void {
@@ -69,7 +67,7 @@ export function storeAlarmPointIfDue(context: ObserverContext): void {
     parentId: alarm.id,
     payload: { alarmId: alarm.id, point: next.point },
   });
-  updateAlarm(context, alarm.id, next.changes);
+  updateAlarm(context, alarm.id, { lastSlotAt: next.slotAt });
 }
 
 /** Ends the alarm at the observer's request, and tells the server. */

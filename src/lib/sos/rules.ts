@@ -21,7 +21,6 @@ export function createAlarm(id: string, startedAt: number): Alarm {
     resolvedBy: null,
     isResolutionSeen: false,
     lastSlotAt: null,
-    lastFixTimestamp: null,
     lastSentPoint: null,
     lastSentAt: null,
     sentClipCount: 0,

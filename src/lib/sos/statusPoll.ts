@@ -25,9 +25,13 @@ export async function pollAlarmStatus(context: ObserverContext): Promise<void> {
 export async function pollAlarmStatusIfDue(context: ObserverContext): Promise<void> {
   const alarm = getRunningAlarm(context);
   if (!alarm?.acknowledgedAt) return;
-  const { polledAt } = getPollState(context);
-  const lastRequestAt = Math.max(alarm.acknowledgedAt, alarm.lastSlotAt ?? 0, polledAt);
-  if (hasElapsed(lastRequestAt, context.serverClock.getTime(), POINT_INTERVAL_MS)) {
+  const now = context.serverClock.getTime();
+  const requestTimes = [
+    alarm.acknowledgedAt,
+    alarm.lastSlotAt ?? 0,
+    getPollState(context).polledAt,
+  ];
+  if (requestTimes.every((time) => hasElapsed(time, now, POINT_INTERVAL_MS))) {
     await pollAlarmStatus(context);
   }
 }

@@ -112,6 +112,8 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
   }
 
   function superviseSession(current: Session): void {
+    // The timeout is the camera's, so it starts when a screen has mounted the view.
+    if (!store.getState().isViewMounted) current.stepStartedAt = clock.getTime();
     const isClipRunning = current.camera !== null && !current.isStopping;
     const timeoutMs = CAMERA_TIMEOUT_MS + (isClipRunning ? CLIP_DURATION_MS : 0);
     if (hasElapsed(current.stepStartedAt, clock.getTime(), timeoutMs)) {

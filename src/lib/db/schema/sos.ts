@@ -16,9 +16,8 @@ export const alarms = sqliteTable("alarms", {
   /** Null for an alarm that ended because the account was disabled. */
   resolvedBy: text("resolved_by", { enum: ["observer", "team"] }),
   isResolutionSeen: integer("is_resolution_seen", { mode: "boolean" }).notNull(),
-  /** The throttle's state, and the phone's timestamp of the fix that it last accepted. */
+  /** The state of the points' throttle. */
   lastSlotAt: integer("last_slot_at"),
-  lastFixTimestamp: integer("last_fix_timestamp"),
   lastSentPoint: text("last_sent_point", { mode: "json" }).$type<Schemas["Point"]>(),
   lastSentAt: integer("last_sent_at"),
   sentClipCount: integer("sent_clip_count").notNull(),

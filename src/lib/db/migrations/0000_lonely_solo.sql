@@ -97,7 +97,6 @@ CREATE TABLE `alarms` (
 	`resolved_by` text,
 	`is_resolution_seen` integer NOT NULL,
 	`last_slot_at` integer,
-	`last_fix_timestamp` integer,
 	`last_sent_point` text,
 	`last_sent_at` integer,
 	`sent_clip_count` integer NOT NULL

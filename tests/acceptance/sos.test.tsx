@@ -1,0 +1,188 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { type AppScenario, startApp } from "@tests/support/app";
+import { getEvidence, measureStoredAudio, resolveAsTeam } from "@tests/support/securityTeam";
+import { listAudioFiles, listRequests, SECOND_MS } from "@tests/support/sos";
+
+const ACTIVE_TITLE = "Alarm active – the security team will call you";
+const UNDELIVERED_TITLE = "Your alarm has not reached the team yet";
+
+const findSosButton = () => screen.findByRole("button", { name: "SOS" });
+
+async function openHome(): Promise<AppScenario> {
+  const app = await startApp({ time: "11:10" });
+  await app.openSignedIn();
+  return app;
+}
+
+async function holdSos(app: AppScenario, durationMs = 2 * SECOND_MS) {
+  const button = await findSosButton();
+  await app.run(() => fireEvent(button, "pressIn"));
+  await app.advance(durationMs);
+  await app.run(() => fireEvent(button, "pressOut"));
+}
+
+async function openActiveAlarm(app: AppScenario) {
+  await holdSos(app);
+  await app.advance(3 * SECOND_MS);
+}
+
+describe("raising an alarm", () => {
+  test("check 8: 2 min locked send one alarm, points and audio, and no video", async () => {
+    const app = await openHome();
+    await holdSos(app);
+
+    await app.run(app.phone.lock);
+    await app.advance(120 * SECOND_MS);
+
+    const { points, videoClips } = await getEvidence(app.server);
+    const chunk = { audibleSec: expect.closeTo(60, 0), silentSec: 0 };
+    expect([8, 9]).toContain(points.length);
+    expect(await measureStoredAudio(app.server)).toEqual([chunk, chunk]);
+    expect(videoClips).toEqual([]);
+  });
+
+  test("check 9: in airplane mode the composer opens with the code and coordinates", async () => {
+    const app = await openHome();
+    await app.run(() => app.phone.set({ networkMode: "offline" }));
+
+    await openActiveAlarm(app);
+
+    const body = `SOS ${app.account.observerCode} 41.82399,-71.41283 ±12m 11:10`;
+    expect(app.phone.state.getState().composedSms).toEqual([{ phoneNumber: "+12025550100", body }]);
+    expect(screen.getByText(UNDELIVERED_TITLE)).toBeOnTheScreen();
+  });
+
+  test("S1: a hold released at 1.9 s starts nothing", async () => {
+    const app = await openHome();
+
+    await holdSos(app, 1_900);
+    await app.advance(5 * SECOND_MS);
+
+    expect(listRequests(app, /\/sos/)).toEqual([]);
+    expect(listAudioFiles(app)).toEqual([]);
+  });
+
+  test("a tap on the small button says how long to hold", async () => {
+    const app = await openHome();
+    await app.navigate("/profile");
+
+    await holdSos(app, 100);
+
+    expect(screen.getByText("Hold for 2 seconds")).toBeOnTheScreen();
+  });
+
+  test("Cancel returns to the screen that the alarm was raised from", async () => {
+    const app = await openHome();
+    await app.navigate("/profile");
+    await holdSos(app);
+
+    await app.press("Cancel alarm");
+
+    expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+  });
+
+  test("a screen reader's action raises the alarm without a hold", async () => {
+    const app = await openHome();
+    const button = await findSosButton();
+
+    const event = { nativeEvent: { actionName: "activate" } };
+    await app.run(() => fireEvent(button, "accessibilityAction", event));
+
+    expect(await screen.findByText("Starting the alarm")).toBeOnTheScreen();
+  });
+});
+
+describe("the alarm screen", () => {
+  test("it promises the team's call only after the server has acknowledged", async () => {
+    const app = await openHome();
+    await app.run(() => app.phone.set({ networkMode: "slow" }));
+
+    await openActiveAlarm(app);
+    expect(screen.queryByText(ACTIVE_TITLE)).toBeNull();
+    await app.advance(3 * SECOND_MS);
+
+    expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
+  });
+
+  test("it opens by itself after a restart, and keeps the screen awake", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+
+    await app.open();
+
+    expect(await screen.findByText(ACTIVE_TITLE)).toBeOnTheScreen();
+    expect(app.phone.state.getState().wakeLockCount).toBe(1);
+  });
+
+  test("the red bar leads back to it", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+    await app.press("Use the app, keep the alarm on");
+
+    await app.press(/^Alarm active · 00:03/);
+
+    expect(await screen.findByText(ACTIVE_TITLE)).toBeOnTheScreen();
+  });
+
+  test("Stop asks for confirmation, and then leads to Home", async () => {
+    const app = await openHome();
+    await app.navigate("/station");
+    await openActiveAlarm(app);
+
+    await app.press("Stop alarm");
+    expect((await getEvidence(app.server)).alarm.state).toBe("active");
+    await app.press("I am safe, stop the alarm");
+
+    expect((await getEvidence(app.server)).alarm.resolvedBy).toBe("observer");
+    expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();
+  });
+
+  test("S6: the team's resolution leads to Home, and says so", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+
+    await resolveAsTeam(app.server);
+    await app.advance(15 * SECOND_MS);
+    expect(await screen.findByText("The team has closed your alarm")).toBeOnTheScreen();
+    await app.press("OK");
+
+    expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();
+  });
+
+  test("after a 401 the sign-in screen can call the team", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+    await app.server.query("DELETE FROM observer_sessions RETURNING id");
+    await app.advance(15 * SECOND_MS);
+    expect(await screen.findByText("Your alarm is still on")).toBeOnTheScreen();
+
+    await app.press("Call the team");
+
+    expect(app.phone.state.getState().dialedNumbers).toEqual(["+12025550100"]);
+  });
+});
+
+describe("the camera", () => {
+  test("S10: an alarm takes the camera from the screen that it was raised on", async () => {
+    const app = await openHome();
+    await app.navigate("/package");
+    expect(app.phone.app.camera.getPurpose()).toBe("qr");
+
+    await openActiveAlarm(app);
+
+    expect(app.phone.app.camera.getPurpose()).toBe("video");
+    expect(screen.getByText("Recording sound and video")).toBeOnTheScreen();
+  });
+
+  test("another screen gets the camera during an alarm, after the clip is saved", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+    await app.advance(5 * SECOND_MS);
+
+    await app.navigate("/package");
+
+    expect(app.phone.app.camera.getPurpose()).toBe("qr");
+    expect((await getEvidence(app.server)).videoClips).toHaveLength(1);
+  });
+});

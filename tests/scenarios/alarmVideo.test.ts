@@ -1,0 +1,79 @@
+import { stopAlarm } from "@/lib/sos/alarm";
+import { getEvidence } from "@tests/support/securityTeam";
+import { SECOND_MS, startAlarm, startArming, startWithoutEvents } from "@tests/support/sos";
+
+/** Plays the screen's part: mounts a camera view whenever the runtime asks for one. */
+async function startWithCameraView(openCamera = (phone) => phone.app.camera.open("video")) {
+  const scenario = await startWithoutEvents();
+  const { video } = scenario.observer.safety;
+  let cleanUps = [];
+  video.store.subscribe(({ viewKey }, previous) => {
+    if (viewKey === previous.viewKey) return;
+    for (const cleanUp of cleanUps.splice(0)) cleanUp();
+    if (viewKey === null) return;
+    const camera = openCamera(scenario.phone);
+    cleanUps = [camera.close, video.registerView()];
+    video.handleReady(camera);
+  });
+  return scenario;
+}
+
+async function listClipDurations({ server }) {
+  return (await getEvidence(server)).videoClips.map(({ durationSec }) => durationSec);
+}
+
+test("the camera stays closed during the cancel bar", async () => {
+  const scenario = await startWithCameraView();
+
+  await startArming(scenario);
+
+  expect(scenario.phone.app.camera.getPurpose()).toBeNull();
+});
+
+test("video records in 30-second clips, and Stop closes the last one", async () => {
+  const scenario = await startWithCameraView();
+  await startAlarm(scenario);
+  await scenario.phone.advance(40 * SECOND_MS);
+
+  stopAlarm(scenario.observer);
+  await scenario.phone.waitForIdle();
+
+  expect(await listClipDurations(scenario)).toEqual([30, 10]);
+  expect(scenario.phone.app.camera.getPurpose()).toBeNull();
+});
+
+test("locking ends the clip, and unlocking starts the next", async () => {
+  const scenario = await startWithCameraView();
+  await startAlarm(scenario);
+  await scenario.phone.advance(5 * SECOND_MS);
+
+  scenario.phone.lock();
+  await scenario.phone.advance(60 * SECOND_MS);
+  expect(await listClipDurations(scenario)).toEqual([5]);
+  scenario.phone.unlock();
+  await scenario.phone.advance(30 * SECOND_MS);
+
+  expect(await listClipDurations(scenario)).toEqual([5, 30]);
+});
+
+test("a camera that never finishes its clip is opened again", async () => {
+  const record = jest.fn(() => new Promise(() => {}));
+  const scenario = await startWithCameraView(() => ({ record, stop() {}, close() {} }));
+  await startAlarm(scenario);
+
+  await scenario.phone.advance(45 * SECOND_MS);
+
+  expect(record).toHaveBeenCalledTimes(2);
+  expect(scenario.takeLoggedErrors()).toEqual([expect.stringContaining("No response")]);
+});
+
+test("a camera that fails at once is tried again only every 5 s", async () => {
+  const record = jest.fn(async () => null);
+  const scenario = await startWithCameraView(() => ({ record, stop() {}, close() {} }));
+  await startAlarm(scenario);
+
+  await scenario.phone.advance(10 * SECOND_MS);
+
+  expect(record).toHaveBeenCalledTimes(3);
+  expect(scenario.takeLoggedErrors()).toHaveLength(3);
+});

@@ -1,0 +1,209 @@
+import { stopAlarm } from "@/lib/sos/alarm";
+import { runBackgroundSync } from "@/lib/sync/appRuntime";
+import { getInstantAt, getTimeAt } from "@tests/support/scenario";
+import { listTrackingPoints, switchTracking } from "@tests/support/securityTeam";
+import {
+  emitPush,
+  listRequests,
+  MINUTE_MS,
+  SECOND_MS,
+  startAlarm,
+  startWithoutEvents,
+} from "@tests/support/sos";
+
+const getLocationTask = ({ phone }) => phone.state.getState().locationTask;
+const listNotificationTitles = ({ phone }) =>
+  phone.state.getState().shownNotifications.map(({ title }) => title);
+
+async function startTracking(options = {}) {
+  const scenario = await startWithoutEvents({ time: "11:10" });
+  await switchTracking(scenario.server, { enabled: true, intervalSec: 300, ...options });
+  await emitPush(scenario, { type: "tracking-changed", enabled: true });
+  await scenario.phone.advance(MINUTE_MS);
+  return scenario;
+}
+
+describe("tracking", () => {
+  test("S7: with the off push lost, it stops at the next upload and stores no later point", async () => {
+    const scenario = await startTracking();
+    scenario.phone.lock();
+
+    await switchTracking(scenario.server, { enabled: false });
+    await scenario.phone.advance(5 * MINUTE_MS);
+
+    expect(getLocationTask(scenario)).toBeNull();
+    expect(await listTrackingPoints(scenario.server)).toHaveLength(1);
+  });
+
+  test("S7: an old tracking-on push does not start it again", async () => {
+    const scenario = await startTracking();
+    await switchTracking(scenario.server, { enabled: false });
+    await scenario.phone.advance(5 * MINUTE_MS);
+
+    await emitPush(scenario, { type: "tracking-changed", enabled: true });
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
+
+  test("a tracking-off push stops it without the server", async () => {
+    const scenario = await startTracking();
+    scenario.phone.set({ networkMode: "hanging" });
+
+    await emitPush(scenario, { type: "tracking-changed", enabled: false });
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
+
+  test("an old tracking-off push is undone by the sync that follows it", async () => {
+    const scenario = await startTracking();
+
+    await emitPush(scenario, { type: "tracking-changed", enabled: false });
+
+    expect(getLocationTask(scenario).purpose).toBe("tracking");
+  });
+
+  test("it ends at endsAt on a phone that is offline and locked", async () => {
+    const scenario = await startTracking({ endsAt: getInstantAt("11:18") });
+    scenario.phone.set({ networkMode: "offline", isLocked: true });
+
+    await scenario.advanceTo("11:21");
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
+
+  test("points captured offline arrive later, although tracking has ended", async () => {
+    const scenario = await startTracking({ endsAt: getInstantAt("11:22") });
+    scenario.phone.set({ networkMode: "offline" });
+    await scenario.advanceTo("11:30");
+
+    scenario.phone.set({ networkMode: "online" });
+    await scenario.phone.waitForIdle();
+
+    expect(await listTrackingPoints(scenario.server)).toHaveLength(3);
+  });
+
+  test("it continues after a restart without a network", async () => {
+    const scenario = await startTracking();
+    scenario.phone.set({ networkMode: "offline" });
+
+    await scenario.launch();
+
+    expect(getLocationTask(scenario)).toMatchObject({ purpose: "tracking", mode: "full" });
+  });
+
+  test("it takes the location task back after an alarm", async () => {
+    const scenario = await startTracking();
+    await startAlarm(scenario);
+
+    stopAlarm(scenario.observer);
+    await scenario.phone.waitForIdle();
+
+    expect(getLocationTask(scenario)).toMatchObject({ purpose: "tracking", intervalMs: 300_000 });
+  });
+
+  test("signing out stops it", async () => {
+    const scenario = await startTracking();
+
+    await scenario.runtime.session.signOut();
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
+});
+
+describe("tracking that is turned on in the background", () => {
+  async function startInBackground() {
+    const scenario = await startWithoutEvents();
+    scenario.phone.lock();
+    await switchTracking(scenario.server, { enabled: true });
+    await emitPush(scenario, { type: "tracking-changed", enabled: true, syncWithinSec: 60 });
+    return scenario;
+  }
+
+  test("a notification asks the observer to open the app", async () => {
+    expect(listNotificationTitles(await startInBackground())).toEqual(["Open Pollpost"]);
+  });
+
+  test("the server learns that it is degraded", async () => {
+    const { server } = await startInBackground();
+
+    const { data } = await server.security.GET("/staff/tracking", {
+      params: { query: { everyone: true } },
+    });
+    expect(data.items[0].trackingMode).toBe("degraded");
+  });
+
+  test("opening the app makes it full and removes the notification", async () => {
+    const scenario = await startInBackground();
+
+    scenario.phone.unlock();
+    await scenario.phone.waitForIdle();
+
+    expect(getLocationTask(scenario).mode).toBe("full");
+    expect(listNotificationTitles(scenario)).toEqual([]);
+  });
+});
+
+describe("a location request", () => {
+  /** Returns a function that reads the request as the team sees it. */
+  async function requestLocation({ server, account }) {
+    const body = { observerCode: account.observerCode };
+    const { id } = (await server.security.POST("/staff/location-requests", { body })).data;
+    const params = { path: { id } };
+    return async () =>
+      (await server.security.GET("/staff/location-requests/{id}", { params })).data;
+  }
+
+  test("S8: it waits for a fresh fix when the last one is 40 min old", async () => {
+    const scenario = await startTracking({ endsAt: getInstantAt("11:12") });
+    await scenario.advanceTo("11:50");
+    scenario.phone.set({ hasGpsSignal: false, isLocked: true });
+    const getRequest = await requestLocation(scenario);
+    await emitPush(scenario, { type: "location-request" });
+    await scenario.phone.advance(8 * SECOND_MS);
+    expect((await getRequest()).status).toBe("pending");
+
+    scenario.phone.set({ hasGpsSignal: true });
+    await scenario.phone.waitForIdle();
+
+    expect(Date.parse((await getRequest()).point.capturedAt)).toBe(getTimeAt("11:50:08"));
+  });
+
+  test("the periodic background task answers one whose push was lost", async () => {
+    const scenario = await startWithoutEvents();
+    scenario.phone.kill();
+    const getRequest = await requestLocation(scenario);
+
+    const services = scenario.phone.launch({ isHeadless: true });
+    await scenario.phone.app.runBackgroundTask(() => runBackgroundSync(services));
+
+    expect((await getRequest()).status).toBe("answered");
+  });
+
+  test.each([
+    ["no_fix", (phone) => phone.set({ hasGpsSignal: false })],
+    ["services_disabled", (phone) => phone.set({ isLocationEnabled: false })],
+    ["permission_denied", (phone) => phone.setPermissions({ location: "blocked" })],
+  ])("without a point, the reason is %s", async (reason, changePhone) => {
+    const scenario = await startWithoutEvents();
+    changePhone(scenario.phone);
+    const getRequest = await requestLocation(scenario);
+
+    await emitPush(scenario, { type: "location-request" });
+    await scenario.phone.advance(MINUTE_MS);
+
+    expect(await getRequest()).toMatchObject({ reason, point: null });
+  });
+
+  test("it is answered once, however often the server lists it", async () => {
+    const scenario = await startWithoutEvents();
+    await requestLocation(scenario);
+    scenario.phone.network.injectFault(/answer$/, "loseRequest");
+    await emitPush(scenario, { type: "location-request" });
+
+    await emitPush(scenario, { type: "location-request" });
+    await scenario.phone.advance(MINUTE_MS);
+
+    const bodies = listRequests(scenario, /answer$/).map(({ body }) => body);
+    expect(bodies).toEqual([bodies[0], bodies[0]]);
+  });
+});

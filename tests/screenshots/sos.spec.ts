@@ -1,0 +1,128 @@
+import { resolveAsTeam, switchTracking } from "@tests/support/securityTeam";
+
+import { expect, t, test } from "../browser/support/fixtures";
+import { holdSos, pressSos, raiseAlarm } from "../browser/support/sos";
+
+const SLOW = { timeout: 20_000 };
+
+test.beforeEach(async ({ phone, server }) => {
+  await server.seed();
+  await phone.signIn();
+});
+
+/** Stops the app's timers, for a state that would pass before it is captured. */
+async function freezeTimers(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 700);
+}
+
+test("the hold and the cancel bar", async ({ page, phone, capture }) => {
+  await page.clock.install();
+  await phone.launch("/station");
+  await page.getByRole("button", { name: t("sos.name"), exact: true }).click();
+  await freezeTimers(page);
+  await capture("sos-tap");
+
+  await page.clock.resume();
+  await phone.launch("/");
+  await pressSos(page);
+  await freezeTimers(page);
+  await capture("sos-holding");
+
+  await page.mouse.up();
+  await page.clock.resume();
+  await holdSos(page);
+  await freezeTimers(page);
+  await capture("sos-cancel-bar");
+});
+
+test("an alarm that the team receives", async ({ page, phone, server, capture }) => {
+  await raiseAlarm(page);
+  await expect(page.getByText(t("sos.recording.soundAndVideo"))).toBeVisible();
+  await capture("sos-active");
+
+  await phone.set({ isInCall: true });
+  await expect(page.getByText(t("sos.recording.interrupted"))).toBeVisible();
+  await capture("sos-sound-interrupted");
+  await phone.set({ isInCall: false });
+
+  await page.getByRole("button", { name: t("sos.stop.action") }).click();
+  await capture("sos-stop-confirmation");
+  await page.getByRole("button", { name: t("sos.stop.keep"), exact: true }).click();
+
+  await page.getByRole("button", { name: t("sos.leave") }).click();
+  await capture("sos-red-bar");
+
+  await resolveAsTeam(server);
+  await expect(page.getByText(t("sos.resolved.title"))).toBeVisible(SLOW);
+  await capture("sos-resolved");
+});
+
+test("an alarm without signal", async ({ page, phone, capture }) => {
+  await phone.set({ networkMode: "hanging" });
+  await raiseAlarm(page, t("sos.title.undelivered"));
+  await capture("sos-not-delivered");
+
+  await expect.poll(async () => (await phone.getState()).isComposerOpen, SLOW).toBe(true);
+  await phone.returnToApp();
+  await capture("sos-offline-sms");
+});
+
+test("an alarm without permissions", async ({ page, phone, capture }) => {
+  await phone.setPermissions({ location: "blocked", microphone: "blocked", camera: "blocked" });
+  await raiseAlarm(page);
+  await capture("sos-permissions-missing");
+});
+
+test("sound only while unlocked", async ({ page, phone, capture }) => {
+  await phone.setPermissions({ notifications: "blocked" });
+  await raiseAlarm(page, t("sos.recording.foregroundOnly"));
+  await capture("sos-sound-while-unlocked");
+});
+
+test("an alarm with storage full", async ({ page, phone, capture, expectedErrors }) => {
+  expectedErrors.push(/full/i);
+  await phone.set({ isStorageFull: true });
+  await raiseAlarm(page);
+  await capture("sos-storage-full");
+});
+
+test("an alarm that outlives its session", async ({ page, phone, server, capture }) => {
+  await raiseAlarm(page);
+  await server.query("DELETE FROM observer_sessions RETURNING id");
+  await phone.sync();
+  await expect.poll(async () => (await phone.getState()).isComposerOpen).toBe(true);
+  await phone.returnToApp();
+  await capture("sos-session-ended");
+});
+
+test("the Permissions check", async ({ page, phone, capture }) => {
+  await phone.setPermissions({ backgroundLocation: "blocked", microphone: "missing" });
+  await phone.launch("/permissions");
+  await capture("permissions-missing");
+
+  await phone.set({ isBatteryOptimized: true });
+  await phone.setPermissions({ backgroundLocation: "granted", microphone: "granted" });
+  await expect(page.getByText(t("permissions.readyHeading"))).toBeVisible();
+  await capture("permissions-granted");
+
+  await phone.set({ isBatteryOptimized: false });
+  await phone.setPermissions({
+    location: "missing",
+    microphone: "missing",
+    camera: "missing",
+    notifications: "missing",
+  });
+  await phone.launch("/permissions?isFirstRun=true");
+  await capture("permissions-first-run");
+});
+
+test("tracking on Home", async ({ page, phone, server, capture }) => {
+  await switchTracking(server, { enabled: true });
+  await phone.sync();
+  await expect(page.getByText(t("sos.tracking.on"))).toBeVisible();
+  await capture("tracking-on");
+
+  await phone.setPermissions({ location: "blocked" });
+  await expect(page.getByText(t("sos.tracking.unavailable"))).toBeVisible();
+  await capture("tracking-unavailable");
+});
