@@ -3,7 +3,7 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-from pollpost.database import create_database_engine
+from pollpost.database import create_database_engine, enable_transactions
 from pollpost.metadata import metadata
 from pollpost.settings import DatabaseSettings
 
@@ -19,7 +19,7 @@ async def connect_and_migrate() -> None:
     settings = context.config.attributes.get("settings") or DatabaseSettings()
     engine = create_database_engine(settings)
     try:
-        async with engine.connect() as connection:
+        async with enable_transactions(engine).connect() as connection:
             await connection.run_sync(run_migrations)
     finally:
         await engine.dispose()

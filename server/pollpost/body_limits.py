@@ -8,6 +8,7 @@ from pollpost.error_handlers import create_error_response
 
 MEBIBYTE = 1024 * 1024
 DEFAULT_MAX_BODY_SIZE = MEBIBYTE
+UPLOAD_MEMORY_SIZE = 64 * 1024
 
 
 class BodyLimitResponseMiddleware:

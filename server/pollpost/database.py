@@ -42,13 +42,20 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Autocommits, so that hot paths pay for no isolation change. See `enable_transactions`."""
     return create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the URL itself, so libpq parameters such as `sslmode` apply.
         async_creator=partial(asyncpg.connect, settings.database_url, timeout=CONNECT_TIMEOUT_SEC),
+        isolation_level="AUTOCOMMIT",
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
         # Parameters include coordinates and password hashes, which must not reach a log.
         hide_parameters=True,
     )
+
+
+def enable_transactions(engine: AsyncEngine) -> AsyncEngine:
+    """A transactional engine on the same pool."""
+    return engine.execution_options(isolation_level="READ COMMITTED")

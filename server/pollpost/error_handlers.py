@@ -36,6 +36,12 @@ def create_error_response(
     return Response(body, status_code, headers, media_type="application/json")
 
 
+def create_http_error_response(error: HTTPException) -> Response:
+    is_unavailable = error.status_code == UnavailableError.status_code
+    code = UnavailableError.code if is_unavailable else HTTPStatus(error.status_code).name.lower()
+    return create_error_response(error.status_code, code, error.detail, error.headers)
+
+
 async def handle_domain_error(_request: Request, error: DomainError) -> Response:
     is_unauthorized = error.status_code == HTTPStatus.UNAUTHORIZED
     headers = {"WWW-Authenticate": "Bearer"} if is_unauthorized else None
@@ -51,8 +57,7 @@ async def handle_http_exception(request: Request, error: HTTPException) -> Respo
     # FastAPI reports a full disk during multipart parsing as 400, which the app would not retry.
     if isinstance(error.__cause__, OSError):
         return await handle_infrastructure_error(request, error.__cause__)
-    code = HTTPStatus(error.status_code).name.lower()
-    return create_error_response(error.status_code, code, error.detail, error.headers)
+    return create_http_error_response(error)
 
 
 async def handle_database_error(request: Request, error: DBAPIError) -> Response:

@@ -6,8 +6,15 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from starlette.formparsers import MultiPartParser
 
-from pollpost.body_limits import DEFAULT_MAX_BODY_SIZE, BodyLimitResponseMiddleware
+from pollpost.admission import AdmissionMiddleware
+from pollpost.auth.upload_guard import UploadTokenMiddleware
+from pollpost.body_limits import (
+    DEFAULT_MAX_BODY_SIZE,
+    UPLOAD_MEMORY_SIZE,
+    BodyLimitResponseMiddleware,
+)
 from pollpost.error_handlers import register_error_handlers
 from pollpost.events.lifespan import run_event_hub
 from pollpost.events.router import webhooks
@@ -29,6 +36,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             async with run_event_hub(app, resources):
                 yield
 
+    # An upload spills to a temporary file past this size. The default is 1 MiB an upload.
+    MultiPartParser.spool_max_size = UPLOAD_MEMORY_SIZE
+
     app = FastAPI(
         title="Pollpost",
         version=version("pollpost"),
@@ -43,6 +53,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             "5XX": {"model": ErrorResponse, "description": "The request can be retried"},
         },
     )
+    app.add_middleware(AdmissionMiddleware)
+    app.add_middleware(UploadTokenMiddleware)
     app.add_middleware(BodyLimitResponseMiddleware)
     register_error_handlers(app)
     for router in OBSERVER_ROUTERS:

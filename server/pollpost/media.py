@@ -22,7 +22,6 @@ logger = logging.getLogger(__name__)
 
 CHUNK_SIZE = 256 * 1024
 SIGNATURE_SIZE = 512
-MAX_CONCURRENT_UPLOAD_WRITES = 4
 ABANDONED_FILE_AGE = timedelta(days=1)
 
 
@@ -44,7 +43,6 @@ class MediaStorage:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
         self._incoming_directory = directory / ".incoming"
-        self._upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_UPLOAD_WRITES)
 
     def get_path(self, key: str) -> Path:
         return self._directory / key
@@ -53,8 +51,7 @@ class MediaStorage:
         self, upload: UploadFile, category: str, media_id: UUID, media_types: Collection[str]
     ) -> StoredMedia:
         """Store a multipart file, which FastAPI has already received in full."""
-        async with self._upload_semaphore:
-            return await self.store_stream(_read_upload(upload), category, media_id, media_types)
+        return await self.store_stream(_read_upload(upload), category, media_id, media_types)
 
     async def store_stream(
         self,

@@ -9,7 +9,7 @@ from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
-from pollpost.database import create_database_engine
+from pollpost.database import create_database_engine, enable_transactions
 from pollpost.events.channels import Channels, open_channels
 from pollpost.media import MediaStorage
 from pollpost.settings import Settings
@@ -32,7 +32,8 @@ class Resources:
 @asynccontextmanager
 async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     """Connections open on first use, so this succeeds while PostgreSQL or Redis is down."""
-    engine = create_database_engine(settings)
+    autocommit_engine = create_database_engine(settings)
+    engine = enable_transactions(autocommit_engine)
     redis = Redis.from_url(
         settings.redis_url,
         socket_connect_timeout=REDIS_TIMEOUT_SEC,
@@ -46,7 +47,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
             yield Resources(
                 settings=settings,
                 engine=engine,
-                autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+                autocommit_engine=autocommit_engine,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
                 redis=redis,
                 channels=channels,
@@ -56,4 +57,4 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     finally:
         await job_dispatcher.close()
         await redis.aclose()
-        await engine.dispose()
+        await autocommit_engine.dispose()

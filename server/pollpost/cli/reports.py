@@ -1,5 +1,4 @@
 import asyncio
-import codecs
 import shutil
 from collections.abc import AsyncIterator, Callable
 from pathlib import Path
@@ -14,6 +13,7 @@ from rich.console import Console
 from rich.table import Table
 
 from pollpost.cli.runner import run_command
+from pollpost.json_files import read_json_file
 from pollpost.reports import export, forms
 from pollpost.reports.staff_schemas import FormExtension, FormPublications
 from pollpost.resources import Resources
@@ -29,10 +29,8 @@ def publish_forms(file: Annotated[Path, typer.Argument(exists=True, dir_okay=Fal
     """Create or update the forms in a JSON file, all or nothing."""
 
     async def publish(resources: Resources) -> None:
-        content = await asyncio.to_thread(file.read_bytes)
-        publications = TypeAdapter(FormPublications).validate_json(
-            content.removeprefix(codecs.BOM_UTF8)
-        )
+        content = await asyncio.to_thread(read_json_file, file)
+        publications = TypeAdapter(FormPublications).validate_python(content)
         for form in await forms.publish_forms(resources, publications):
             note = " (withdrawn; see restore-form)" if form.is_withdrawn else ""
             change = form.change.replace("_", " ")
