@@ -22,7 +22,8 @@ const runtimes = new WeakMap<DeviceServices, AppRuntime>();
 function createAppRuntime(services: DeviceServices): AppRuntime {
   const settings = createSettings(services.settingsStorage);
   const connectivity = createStore(() => ({ isOnline: services.network.isConnected() }));
-  const setOnline = (isOnline: boolean): void => connectivity.setState({ isOnline });
+  const setOnline = (isReachable: boolean): void =>
+    connectivity.setState({ isOnline: isReachable && services.network.isConnected() });
   const session = createSessionManager(services, settings, setOnline);
   let startup: Promise<void> | undefined;
 
