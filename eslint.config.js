@@ -26,6 +26,11 @@ const IMPORT_ZONES = [
   },
 ];
 
+const ZOD_4 = {
+  regex: "^zod(/mini|/v4)?$",
+  message: "Import zod/v3: Metro bundles every locale of zod 4, about 1 MB.",
+};
+
 module.exports = defineConfig([
   globalIgnores([
     "**/.expo",
@@ -61,6 +66,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+      "no-restricted-imports": ["error", { patterns: [ZOD_4] }],
       "no-restricted-globals": ["error", "__DEV__"],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
@@ -74,6 +80,7 @@ module.exports = defineConfig([
         "error",
         {
           patterns: [
+            ZOD_4,
             { regex: "^(react|expo|@expo|@react-native)", message: "lib holds plain TypeScript." },
           ],
         },
