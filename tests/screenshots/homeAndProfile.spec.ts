@@ -16,7 +16,10 @@ function enqueueEmptyItem(page: Page, kind: string) {
   }, kind);
 }
 
-test.beforeEach(({ server }) => server.seed());
+test.beforeEach(async ({ server }) => {
+  await server.setClock(Date.parse("2027-03-14T10:42:00Z"));
+  await server.seed();
+});
 
 test("Home", async ({ page, phone, capture }) => {
   await phone.signIn();
@@ -56,6 +59,10 @@ test("Profile", async ({ page, phone, capture }) => {
   await pressButton(page, t("profile.title"));
   await expect(page.getByText(seededObserver.fullName)).toBeVisible();
   await capture("profile");
+
+  await phone.setPermissions({ microphone: "blocked" });
+  await expect(page.getByText(t("profile.permissions.missing", { count: 1 }))).toBeVisible();
+  await capture("profile-permission-missing");
 
   await pressButton(page, t("profile.language.title"));
   await expect(page.getByText(t("profile.language.followPhone"))).toBeInViewport();

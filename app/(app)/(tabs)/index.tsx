@@ -29,8 +29,8 @@ export default function HomeScreen(): ReactNode {
     >
       <PermissionsBanner />
       <TrackingBanner />
-      <OfflineBanner />
       <LoadGate resource="forms">
+        <OfflineBanner />
         <NextReportCard />
         <HomeTiles />
         <PackageTile />

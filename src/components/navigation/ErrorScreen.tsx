@@ -1,17 +1,23 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { IllustratedState } from "@/components/ui/IllustratedState";
 import { Screen } from "@/components/ui/Screen";
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({
+  retry,
+  hasBackButton = true,
+}: ErrorBoundaryProps & { hasBackButton?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (
     <Screen
-      hasBackButton={false}
-      footer={<Button label={t("common.retry")} icon="refresh" onPress={retry} />}
+      isTab={isTab}
+      hasBackButton={hasBackButton}
+      footer={<Button label={t("common.retry")} icon="refresh" onPress={() => void retry()} />}
     >
       <IllustratedState
         scene="error"

@@ -8,10 +8,14 @@ import { useSession } from "@/stores/session";
 import { ErrorScreen } from "./ErrorScreen";
 
 function AlarmOrErrorScreen(props: ErrorBoundaryProps): ReactNode {
-  return useIsAlarmRunning() ? <AlarmScreen /> : <ErrorScreen {...props} />;
+  return useIsAlarmRunning() ? <AlarmScreen /> : <ErrorScreen {...props} hasBackButton={false} />;
 }
 
 /** Replaces the navigator, so an alarm raised here has no route to open and is shown in place. */
 export function RootErrorScreen(props: ErrorBoundaryProps): ReactNode {
-  return useSession().observer ? <AlarmOrErrorScreen {...props} /> : <ErrorScreen {...props} />;
+  return useSession().observer ? (
+    <AlarmOrErrorScreen {...props} />
+  ) : (
+    <ErrorScreen {...props} hasBackButton={false} />
+  );
 }

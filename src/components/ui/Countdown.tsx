@@ -21,13 +21,13 @@ export function Countdown({ label, endTime, color = colors.primary }: CountdownP
   return (
     <Text role="timer" variant="figure" color={color}>
       <Text variant="label" weight="regular" isMuted style={INHERITED_LINE_HEIGHT}>
-        {label}
+        {`${label} `}
       </Text>
       {parts.map(({ unit, value }) => (
         <Fragment key={unit}>
-          {` ${value}`}
+          {value}
           <Text weight="semibold" color={color} style={INHERITED_LINE_HEIGHT}>
-            {`\u00A0${t(`common.units.${unit}`)}`}
+            {`\u00A0${t(`common.units.${unit}`)} `}
           </Text>
         </Fragment>
       ))}

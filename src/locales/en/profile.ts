@@ -6,6 +6,8 @@ export const profile = {
   permissions: {
     title: "Permissions",
     subtitle: "What SOS needs to work",
+    missing_one: "{{count}} missing",
+    missing_other: "{{count}} missing",
   },
   language: {
     title: "Language",

@@ -6,6 +6,8 @@ export const profile = {
   permissions: {
     title: "Permisos",
     subtitle: "Lo que necesita el SOS",
+    missing_one: "{{count}} pendiente",
+    missing_other: "{{count}} pendientes",
   },
   language: {
     title: "Idioma",

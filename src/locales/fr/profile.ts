@@ -6,6 +6,8 @@ export const profile = {
   permissions: {
     title: "Autorisations",
     subtitle: "Ce dont le SOS a besoin",
+    missing_one: "{{count}} manquante",
+    missing_other: "{{count}} manquantes",
   },
   language: {
     title: "Langue",
