@@ -63,6 +63,7 @@ def _list_missing_permissions(permissions: dict[str, bool] | None) -> list[str]:
 def _select_latest_permissions() -> Select[UUID, dict[str, Any] | None]:
     return (
         select(ObserverSession.observer_id, ObserverSession.permissions)
+        .join_from(ObserverSession, Observer)
         .where(ObserverSession.device_updated_at.is_not(None), build_valid_session_filter())
         .ext(distinct_on(ObserverSession.observer_id))
         .order_by(ObserverSession.observer_id, ObserverSession.device_updated_at.desc())
