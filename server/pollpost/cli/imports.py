@@ -160,6 +160,8 @@ def _print_summary(summary: ImportSummary) -> None:
     source = summary.source
     origin = f"sheet {source.sheet_name!r}" if source.sheet_name else f"{source.encoding} text"
     typer.echo(f"Rows: {summary.row_count}, from {origin}")
+    if source.encoding and source.sample_words:
+        typer.echo(f"If any of {source.sample_words} is misspelled, pass --encoding.")
     if source.ignored_columns:
         typer.echo(f"Ignored columns: {', '.join(source.ignored_columns)}")
     if isinstance(summary, RecordImportSummary):

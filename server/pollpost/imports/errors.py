@@ -12,17 +12,17 @@ class ImportProblems:
 
     def __init__(self, headers: dict[str, str]) -> None:
         self._headers = headers
-        self._problems: list[tuple[int, str]] = []
+        self._problems: dict[tuple[int, str], str] = {}
 
     def add(self, row_number: int, column: str, value: str | None, message: str) -> None:
-        """`column` is the import's name for it. The message shows the file's own header."""
+        """Keep a cell's first problem. The message shows the file's own header for `column`."""
         parts = [f"row {row_number}", f"column {self._headers.get(column, column)}"]
         if value is not None:
             parts.append(f"value {value[:MAX_QUOTED_VALUE_LENGTH]!r}")
-        self._problems.append((row_number, f"{', '.join(parts)}: {message}"))
+        self._problems.setdefault((row_number, column), f"{', '.join(parts)}: {message}")
 
     def raise_if_any(self) -> None:
         if self._problems:
-            lines = [line for _, line in sorted(self._problems, key=lambda problem: problem[0])]
+            lines = [line for _, line in sorted(self._problems.items())]
             heading = f"Nothing was imported. Problems: {len(lines)}"
             raise InvalidImportError("\n".join([heading, *lines]))

@@ -9,36 +9,32 @@ from pollpost.roster.models import Observer, ObserverStatus
 from pollpost.roster.partners import end_partnerships
 
 
-def check_partner_codes(parsed: ParsedFile[ObserverRow], observers: Sequence[Observer]) -> None:
-    known_codes = {observer.observer_code for observer in observers}
-    known_codes |= {row.observer_code for row in parsed.rows.values() if row.observer_code}
+def check_partner_codes(
+    parsed: ParsedFile[ObserverRow], stored: Sequence[Observer], matches: dict[int, Observer]
+) -> None:
+    valid_codes = {NO_PARTNER.upper()} | {observer.observer_code for observer in stored}
+    valid_codes |= {row.observer_code for row in parsed.rows.values() if row.observer_code}
     for row_number, row in parsed.rows.items():
-        if (
-            row.partner_code not in (None, NO_PARTNER.upper())
-            and row.partner_code not in known_codes
-        ):
-            parsed.problems.add(
-                row_number,
-                "partner_code",
-                row.partner_code,
-                f"no observer has this code; give a partner's observer_code, or {NO_PARTNER!r}",
-            )
+        if row.partner_code is None:
+            continue
+        if row.partner_code not in valid_codes:
+            message = f"no observer has this code; give an observer_code, or {NO_PARTNER!r}"
+            parsed.problems.add(row_number, "partner_code", row.partner_code, message)
+        elif row.partner_code == matches.get(row_number, row).observer_code:
+            message = "is the observer's own code; give the partner's"
+            parsed.problems.add(row_number, "partner_code", row.partner_code, message)
 
 
 def apply_partner_codes(
-    parsed: ParsedFile[ObserverRow], imported: dict[int, Observer], observers: Sequence[Observer]
+    rows: dict[int, ObserverRow], imported: dict[int, Observer], observers: Sequence[Observer]
 ) -> None:
     """A named partner gets the observer in return, unless the partner's own row says otherwise."""
     by_code = {observer.observer_code: observer for observer in observers}
-    partners: dict[Observer, Observer | None] = {}
-    for row_number, row in parsed.rows.items():
-        observer = imported[row_number]
-        if row.partner_code == observer.observer_code:
-            parsed.problems.add(
-                row_number, "partner_code", row.partner_code, "is the observer's own code"
-            )
-        elif row.partner_code is not None:
-            partners[observer] = by_code.get(row.partner_code)
+    partners = {
+        imported[row_number]: by_code.get(row.partner_code)
+        for row_number, row in rows.items()
+        if row.partner_code
+    }
     for observer, partner in list(partners.items()):
         if partner is not None:
             partners.setdefault(partner, observer)

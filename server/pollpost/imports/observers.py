@@ -22,7 +22,7 @@ from pollpost.roster.credentials import (
     ignore_credentials,
     issue_passwords,
 )
-from pollpost.roster.models import Observer
+from pollpost.roster.models import Observer, Shift
 from pollpost.roster.partners import end_partnerships, pair_observers
 from pollpost.roster.shifts import find_changed_shifts, move_shifts, replace_shifts
 from pollpost.roster.stations import load_station_index
@@ -40,40 +40,31 @@ async def import_observers(
         station_ids = find_station_ids(parsed, await load_station_index(session))
         stored = (await session.scalars(select(Observer))).all()
         check_observer_rows(parsed)
-        check_partner_codes(parsed, stored)
         matches = match_observers(parsed, station_ids, stored)
+        check_partner_codes(parsed, stored, matches)
         parsed.problems.raise_if_any()
 
-        created = _build_new_observers(parsed.rows, station_ids, stored, matches)
-        imported = matches | created
-        observers = [*stored, *created.values()]
         moved_ids = {
             observer.id
             for row_number, observer in matches.items()
             if observer.station_id != station_ids[row_number]
         }
+        created = _build_new_observers(parsed.rows, station_ids, stored, matches)
+        imported = matches | created
         for row_number, row in parsed.rows.items():
             _apply_row(imported[row_number], row, station_ids[row_number])
+
+        observers = [*stored, *created.values()]
         end_partnerships(observers, moved_ids)
-        apply_partner_codes(parsed, imported, observers)
-        parsed.problems.raise_if_any()
+        apply_partner_codes(parsed.rows, imported, observers)
         pair_observers(observers)
 
         # A flush would lock the changed rows, and their sign-ins, while passwords are hashed.
         with session.no_autoflush:
-            shifts = await find_changed_shifts(
-                session,
-                [
-                    build_shift(
-                        imported[row_number], row.shift_role, row.shift_start, row.shift_end
-                    )
-                    for row_number, row in parsed.rows.items()
-                    if row.shift_start and row.shift_end
-                ],
-            )
-        shifted_ids = {shift.observer_id for shift in shifts}
+            shifts = await find_changed_shifts(session, _build_shifts(parsed.rows, imported))
+        ids_with_new_shifts = {shift.observer_id for shift in shifts}
         updated_count = sum(
-            session.is_modified(observer) or observer.id in shifted_ids
+            session.is_modified(observer) or observer.id in ids_with_new_shifts
             for observer in matches.values()
         )
 
@@ -118,3 +109,11 @@ def _apply_row(observer: Observer, row: ObserverRow, station_id: UUID) -> None:
     observer.phone = row.phone
     observer.station_id = station_id
     observer.email = row.email or observer.email
+
+
+def _build_shifts(rows: dict[int, ObserverRow], imported: dict[int, Observer]) -> list[Shift]:
+    return [
+        build_shift(imported[row_number], row.shift_role, row.shift_start, row.shift_end)
+        for row_number, row in rows.items()
+        if row.shift_start and row.shift_end
+    ]

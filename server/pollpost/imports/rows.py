@@ -20,6 +20,8 @@ from pollpost.settings import Settings
 
 Row = TypeVar("Row", bound=BaseModel)
 
+MAX_SAMPLE_WORD_COUNT = 12
+
 _CONTROL_CHARACTER = re.compile("[\x00-\x09\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffd]")
 
 
@@ -101,15 +103,33 @@ def _parse_rows(
         raise InvalidImportError(
             f"The file has no rows below its header, row {header.row_index + 1}."
         )
-    ignored_columns = [
-        cell
-        for index, cell in enumerate(header.cells)
-        if cell and index not in header.column_indexes.values()
-    ]
-    source = ImportSource(
-        encoding=table.encoding, sheet_name=table.sheet_name, ignored_columns=ignored_columns
+    return ParsedFile(rows, problems, _describe_source(header))
+
+
+def _describe_source(header: Header) -> ImportSource:
+    table = header.table
+    return ImportSource(
+        encoding=table.encoding,
+        sample_words=_find_sample_words(table),
+        sheet_name=table.sheet_name,
+        ignored_columns=[
+            cell
+            for index, cell in enumerate(header.cells)
+            if cell and index not in header.column_indexes.values()
+        ],
     )
-    return ParsedFile(rows, problems, source)
+
+
+def _find_sample_words(table: Table) -> list[str]:
+    cells = (cell for row in table.rows for cell in row if not cell.isascii())
+    words_by_character = {
+        character: word
+        for cell in cells
+        for word in cell.split()
+        for character in word
+        if not character.isascii()
+    }
+    return list(dict.fromkeys(words_by_character.values()))[:MAX_SAMPLE_WORD_COUNT]
 
 
 def _read_values(

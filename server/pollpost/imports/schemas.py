@@ -24,6 +24,8 @@ class ImportSource(ApiModel):
     """How the file was read."""
 
     encoding: str | None
+    sample_words: list[str]
+    """A word for each letter outside ASCII, by which a person can check the encoding."""
     sheet_name: str | None
     ignored_columns: list[str]
 

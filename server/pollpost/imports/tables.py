@@ -4,6 +4,7 @@ import csv
 import io
 import re
 import zipfile
+import zlib
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
@@ -24,6 +25,19 @@ MAX_ROW_COUNT = 200_000
 MAX_SHEET_CELL_COUNT = 3_000_000
 DIALECT_SAMPLE_LENGTH = 20_000
 DELIMITERS = ",;\t|"
+
+# openpyxl has no error type of its own: it passes on those of the ZIP and XML readers.
+DAMAGED_WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    ParseError,
+    EOFError,
+    LookupError,
+    OSError,
+    RuntimeError,
+    TypeError,
+    ValueError,
+)
 
 
 @dataclass(frozen=True)
@@ -51,6 +65,8 @@ def read_tables(file: SourceFile, encoding: str | None) -> list[Table]:
     """Return the one table of a CSV file, or a table for each visible sheet of a workbook."""
     if len(file.content) > MAX_FILE_BYTES:
         raise InvalidImportError(f"{file.name} exceeds {MAX_FILE_BYTES:,} bytes. Split it.")
+    if not file.content:
+        raise InvalidImportError(f"{file.name} is empty.")
     if file.name.lower().endswith(".xlsx"):
         return _read_workbook(file)
     return [_read_csv(file, encoding)]
@@ -64,6 +80,12 @@ def _read_csv(file: SourceFile, encoding: str | None) -> Table:
         raise InvalidImportError(
             f"{file.name} cannot be decoded: {error}. Pass the file's encoding with --encoding."
         ) from error
+
+    if "\0" in text:
+        line_number = text.count("\n", 0, text.index("\0")) + 1
+        raise InvalidImportError(
+            f"Line {line_number} contains a NUL character. Delete it, or check --encoding."
+        )
 
     dialect = clevercsv.Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
     if dialect is None or not dialect.delimiter:
@@ -91,7 +113,7 @@ def _detect_encoding(file: SourceFile) -> str:
         file.content,
         max_bytes=MAX_FILE_BYTES,
         encoding_era=chardet.EncodingEra.MODERN_WEB,
-        prefer_superset=True,
+        prefer_superset=False,
     )
     if detection["encoding"] is None:
         raise InvalidImportError(f"{file.name} is not text. Save it as CSV, or as an .xlsx file.")
@@ -112,7 +134,7 @@ def _read_workbook(file: SourceFile) -> list[Table]:
                 f"{file.name} exceeds {MAX_UNZIPPED_BYTES:,} bytes when unzipped. Save it as CSV."
             )
         workbook = openpyxl.load_workbook(io.BytesIO(file.content), data_only=True)
-    except (zipfile.BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
+    except DAMAGED_WORKBOOK_ERRORS as error:
         raise InvalidImportError(
             f"{file.name} is not a readable XLSX workbook ({error}). "
             "Save it again, without a password."

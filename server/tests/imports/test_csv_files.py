@@ -54,6 +54,14 @@ async def test_encoding_is_detected(resources, load_stations, encoding, name):
     assert (await load_stations())[0].name == name
 
 
+async def test_summary_shows_a_word_for_each_accented_letter(resources):
+    file = build_csv(HEADER, ROW, "8,Escuela José Muñoz,Calle José,Northfield")
+
+    summary = await import_stations(resources, file, DEFAULTS)
+
+    assert summary.source.sample_words == ["José", "Muñoz"]
+
+
 async def test_encoding_option_overrides_detection(resources, load_stations):
     file = build_csv(HEADER, "1,Łódź,Mill Road,Northfield", encoding="cp852")
 
@@ -118,7 +126,9 @@ async def test_ignored_columns_are_reported(resources):
 
 
 BAD_FILES = {
-    "empty": ([""], "no columns"),
+    "empty": ([""], "is empty"),
+    "one column": (["number", "1"], "no columns separated"),
+    "NUL": ([HEADER, ROW, ROW + "\0"], "Line 3 contains a NUL"),
     "header only": ([HEADER], "no rows below its header"),
     "missing column": (["id,name,address,municipality", ROW], "--column-map number=HEADER"),
     "repeated column": ([f"{HEADER},Name", f"{ROW},Hall"], "'Name' more than once"),

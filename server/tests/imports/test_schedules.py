@@ -2,6 +2,7 @@ import pytest
 
 from pollpost.imports.schedules import import_schedules
 from pollpost.imports.schemas import ImportOptions
+from tests.events.support import connect_phone, receive_frame
 from tests.factories import create_observer, create_observer_headers, create_station
 from tests.imports.files import build_csv, get_import_error
 
@@ -72,3 +73,10 @@ async def test_station_without_a_municipality_is_refused(import_rows):
     error = await get_import_error(import_rows("Arrive,2027-05-16 07:00,,001,"))
 
     assert "row 2, column municipality: a value is required" in error
+
+
+async def test_connected_phone_is_told_to_sync(import_rows, server_url, observer_headers):
+    async with connect_phone(server_url, observer_headers) as socket:
+        await import_rows("Polls open,2027-05-16 07:00,,,")
+
+        assert await receive_frame(socket, "content-changed")

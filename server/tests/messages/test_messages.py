@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 
+from tests.events.support import connect_phone, receive_frame
 from tests.factories import create_observer, create_station
 
 
@@ -39,6 +40,14 @@ async def test_messages_are_listed_newest_first(post_message, get_messages):
     await post_message(title="Second")
 
     assert [message["title"] for message in await get_messages()] == ["Second", "First"]
+
+
+async def test_connected_phone_is_told_at_once(server_url, observer_headers, post_message):
+    async with connect_phone(server_url, observer_headers) as socket:
+        response = await post_message()
+
+        frame = await receive_frame(socket, "message")
+    assert frame["messageId"] == response.json()["id"]
 
 
 async def test_command_sends_a_message(run_cli, get_messages):
