@@ -1,8 +1,6 @@
-import { z } from "zod/mini";
+import { z } from "zod/v3";
 
-export const resetSchema = z.object({ login: z.string().check(z.trim(), z.minLength(1)) });
+export const resetSchema = z.object({ login: z.string().trim().min(1) });
 
 /** The password is taken as typed, spaces included. */
-export const credentialsSchema = z.extend(resetSchema, {
-  password: z.string().check(z.minLength(1)),
-});
+export const credentialsSchema = resetSchema.extend({ password: z.string().min(1) });
