@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { Platform } from "react-native";
 
@@ -29,6 +29,9 @@ beforeEach(() => {
   // The real server updates the screen between a test's steps, which React would warn about.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// After the scenario has killed the phone, as a real kill leaves the app no time to unmount.
+afterEach(cleanup);
 
 export async function startApp(
   options: Omit<ScenarioOptions, "platform"> = {},

@@ -1,4 +1,5 @@
 /* global jest */
+import "@testing-library/react-native/dont-cleanup-after-each";
 // Also mocks gesture-handler, reanimated and expo-linking, so it must load before the app.
 import { getMockContext as mockRouteContext } from "expo-router/testing-library";
 
