@@ -6,7 +6,6 @@ import { Banner } from "@/components/ui/Banner";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
-import { LoadGate } from "@/components/ui/LoadGate";
 import { useReportEntries } from "@/hooks/useReports";
 import { useServerTime } from "@/hooks/useServerTime";
 import { getOverview, type Overview } from "@/lib/reports/overview";
@@ -63,7 +62,7 @@ export function NextReportCard(): ReactNode {
   const overview = getOverview(useReportEntries(), now);
   const { next, otherDueCount, failedCount } = overview;
   return (
-    <LoadGate resource="forms">
+    <>
       {failedCount > 0 && (
         <Banner
           tone="danger"
@@ -77,6 +76,6 @@ export function NextReportCard(): ReactNode {
       ) : (
         <SummaryCard overview={overview} />
       )}
-    </LoadGate>
+    </>
   );
 }

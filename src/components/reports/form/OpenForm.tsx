@@ -1,8 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { Screen } from "@/components/ui/Screen";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -20,12 +19,12 @@ export function OpenForm(): ReactNode {
   const { t } = useTranslation();
   const { title, closesAt, isRepeatable } = useEditedForm();
   const duration = useFormatters().formatDuration(closesAt - useServerTime());
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [fieldViews] = useState(() => new Map<string, View>());
 
-  function scrollToField(fieldId: string): void {
+  async function scrollToField(fieldId: string): Promise<void> {
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     if (!contentRef.current) return;
     fieldViews.get(fieldId)?.measureLayout(contentRef.current, (_x, y) => {
       scrollRef.current?.scrollTo({ y: Math.max(0, y - spacing.xs), animated: !isMotionReduced });
