@@ -10,9 +10,10 @@ from datetime import datetime
 from pathlib import Path
 from xml.etree.ElementTree import ParseError
 
-import chardet
+import chardetng_py
 import clevercsv
 import openpyxl
+import webencodings
 from openpyxl.cell.cell import Cell, MergedCell
 from openpyxl.styles.numbers import is_datetime
 from openpyxl.worksheet.worksheet import Worksheet
@@ -72,19 +73,28 @@ def read_tables(file: SourceFile, encoding: str | None) -> list[Table]:
     return [_read_csv(file, encoding)]
 
 
-def _read_csv(file: SourceFile, encoding: str | None) -> Table:
-    encoding = encoding or _detect_encoding(file)
+def _decode_text(file: SourceFile, encoding: str | None) -> tuple[str, str]:
+    """Return the text and its encoding. Without `encoding`, decode as Firefox does."""
     try:
-        text = file.content.decode(encoding).removeprefix("\ufeff")
+        if encoding:
+            return file.content.decode(encoding).removeprefix("\ufeff"), encoding
+        text, detected_encoding = webencodings.decode(
+            file.content, chardetng_py.detect(file.content, allow_utf8=True), errors="strict"
+        )
     except (UnicodeError, LookupError) as error:
         raise InvalidImportError(
-            f"{file.name} cannot be decoded: {error}. Pass the file's encoding with --encoding."
+            f"{file.name} cannot be decoded: {error}. "
+            "Pass its encoding with --encoding, or save it as UTF-8 CSV or as .xlsx."
         ) from error
+    return text, detected_encoding.name
 
+
+def _read_csv(file: SourceFile, encoding: str | None) -> Table:
+    text, encoding = _decode_text(file, encoding)
     if "\0" in text:
         line_number = text.count("\n", 0, text.index("\0")) + 1
         raise InvalidImportError(
-            f"Line {line_number} contains a NUL character. Delete it, or check --encoding."
+            f"Line {line_number} contains a NUL character. Save the file as UTF-8 CSV or as .xlsx."
         )
 
     dialect = clevercsv.Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
@@ -106,18 +116,6 @@ def _read_csv(file: SourceFile, encoding: str | None) -> Table:
             f"row {len(rows) + 1}: invalid CSV ({error}). Check the row's quotation marks."
         ) from error
     return Table(rows, encoding=encoding)
-
-
-def _detect_encoding(file: SourceFile) -> str:
-    detection = chardet.detect(
-        file.content,
-        max_bytes=MAX_FILE_BYTES,
-        encoding_era=chardet.EncodingEra.MODERN_WEB,
-        prefer_superset=False,
-    )
-    if detection["encoding"] is None:
-        raise InvalidImportError(f"{file.name} is not text. Save it as CSV, or as an .xlsx file.")
-    return detection["encoding"]
 
 
 def _check_row_count(file: SourceFile, row_count: int) -> None:

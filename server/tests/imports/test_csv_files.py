@@ -42,6 +42,7 @@ async def test_layout_does_not_change_the_values(resources, load_stations, lines
         ("utf-8-sig", "École Saint-Benoît"),
         ("utf-16", "École Saint-Benoît"),
         ("cp1252", "École élémentaire de la Côte à Besançon"),
+        ("cp1252", "Escuela José Muñoz Ibáñez"),
         ("cp1250", "Szkoła Podstawowa im. Stanisława Żółkiewskiego"),
         ("cp1251", "Средно училище Иван Вазов"),
     ],
@@ -63,9 +64,9 @@ async def test_summary_shows_a_word_for_each_accented_letter(resources):
 
 
 async def test_encoding_option_overrides_detection(resources, load_stations):
-    file = build_csv(HEADER, "1,Łódź,Mill Road,Northfield", encoding="cp852")
+    file = build_csv(HEADER, "1,Łódź,Mill Road,Northfield", encoding="iso-8859-13")
 
-    await import_stations(resources, file, ImportOptions(encoding="cp852"))
+    await import_stations(resources, file, ImportOptions(encoding="iso-8859-13"))
 
     assert (await load_stations())[0].name == "Łódź"
 
