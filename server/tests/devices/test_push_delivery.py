@@ -2,13 +2,14 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 
 from pollpost.auth.models import ObserverSession
 from pollpost.clock import get_current_time
 from pollpost.events.schemas import ContentChangedEvent, LocationRequestEvent
 from pollpost.jobs.models import Job
 from pollpost.jobs.registry import run_due_jobs
+from pollpost.roster.models import Observer, ObserverStatus
 from tests.events.support import publish_event
 from tests.processes import WorkerProcess, wait_until
 
@@ -133,6 +134,16 @@ async def test_phone_that_signed_out_meanwhile_is_skipped(
     await run_due_jobs(resources)
 
     assert gateway.notifications == []
+
+
+async def test_disabled_observer_is_not_a_recipient(resources, session, register_phone):
+    await register_phone()
+    await session.execute(update(Observer).values(status=ObserverStatus.DISABLED))
+    await session.commit()
+
+    await publish_event(resources, LocationRequestEvent())
+
+    assert await session.scalar(select(func.count(Job.id))) == 0
 
 
 async def test_content_change_is_not_pushed(resources, session, register_phone):

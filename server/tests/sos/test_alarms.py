@@ -1,4 +1,6 @@
 import asyncio
+from contextlib import ExitStack
+from urllib.parse import urlsplit
 from uuid import uuid4
 
 import pytest
@@ -163,3 +165,22 @@ async def test_batch_of_more_than_500_points_is_refused(client, observer_headers
     response = await post_alarm_points(client, observer_headers, alarm_id, *[build_point()] * 501)
 
     assert response.status_code == 422
+
+
+async def test_s9_points_are_stored_while_clip_uploads_stall(
+    server_url, client, settings, observer_headers, alarm_id
+):
+    request_start = (
+        f"POST /sos/{alarm_id}/clips HTTP/1.1\r\nHost: test\r\n"
+        f"Authorization: {observer_headers['Authorization']}\r\n"
+        "Content-Type: multipart/form-data; boundary=x\r\nContent-Length: 500000\r\n\r\n--x\r\n"
+    )
+    with ExitStack() as stack:
+        for _ in range(4 * settings.database_pool_size):
+            _, writer = await asyncio.open_connection("127.0.0.1", urlsplit(server_url).port)
+            stack.callback(writer.close)
+            writer.write(request_start.encode())
+
+        response = await post_alarm_points(client, observer_headers, alarm_id, build_point())
+
+    assert response.status_code == 200
