@@ -32,21 +32,8 @@ export function MessageRow({
       <SenderIcon sender={message.sender} />
       <View style={styles.content}>
         <View style={styles.line}>
-          <Text variant="caption" isMuted style={styles.fill}>
+          <Text variant="caption" isMuted style={styles.sender}>
             {sender}
-          </Text>
-          <Text variant="caption" isMuted isTabular>
-            {time}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text
-            variant="label"
-            weight={isUnread ? "bold" : "medium"}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {message.title}
           </Text>
           {isUnread && (
             <View style={styles.marker}>
@@ -56,7 +43,13 @@ export function MessageRow({
               </Text>
             </View>
           )}
+          <Text variant="caption" isMuted isTabular>
+            {time}
+          </Text>
         </View>
+        <Text variant="label" weight={isUnread ? "bold" : "medium"} numberOfLines={2}>
+          {message.title}
+        </Text>
         <Text variant="caption" isMuted numberOfLines={2}>
           {message.excerpt.replace(/\s+/g, " ")}
         </Text>
@@ -68,8 +61,8 @@ export function MessageRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm, paddingVertical: 14 },
   content: { flex: 1, gap: 2 },
-  line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
-  fill: { flex: 1 },
-  marker: { flexDirection: "row", alignItems: "center", gap: spacing.xxs, paddingTop: 1 },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  sender: { flexGrow: 1 },
+  marker: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
 });

@@ -93,8 +93,8 @@ export function LessonVideo({ lesson }: { lesson: Lesson }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.xl, backgroundColor: colors.navy, overflow: "hidden" },
-  picture: { aspectRatio: 16 / 9 },
+  card: { padding: spacing.xxs, borderRadius: radii.xl, backgroundColor: colors.navy },
+  picture: { aspectRatio: 16 / 9, borderRadius: radii.lg, overflow: "hidden" },
   video: { flex: 1 },
   overlay: {
     position: "absolute",

@@ -100,7 +100,7 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  controls: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   timeline: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   buttons: {
     flexDirection: "row",

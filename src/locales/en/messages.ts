@@ -2,7 +2,7 @@ export const messages = {
   title: "Messages",
   subtitle: "From your coordinator and organisation",
   detailTitle: "Message",
-  offline: "Offline. New messages arrive when you connect.",
+  offline: "Offline. New messages may be waiting.",
   unreadCount_one: "{{count, number}} unread",
   unreadCount_other: "{{count, number}} unread",
   noneUnread: "Nothing new",

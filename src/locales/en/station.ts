@@ -1,6 +1,6 @@
 export const station = {
   title: "My station",
-  offline: "Offline. This is what was last saved on this phone.",
+  offline: "Offline. Showing your saved details.",
   number: "Station {{number}}",
   shifts: "Your shifts",
   code: {
@@ -19,7 +19,7 @@ export const station = {
   schedule: {
     title: "Your schedule",
     noneTitle: "No schedule yet",
-    noneMessage: "It appears here when your coordinator sets it.",
+    noneMessage: "Your coordinator will add it here.",
     states: {
       past: "earlier",
       next: "up next",
@@ -34,12 +34,12 @@ export const station = {
       refused: "Scan again",
       confirmed: "Confirmed",
     },
-    hint: "Point the camera at the QR code on your package.",
+    hint: "Scan the QR code on your package.",
     refusedHint:
       "Your last scan was not accepted. Check with your coordinator, then scan your package again.",
     cameraDenied: "Pollpost needs the camera to read the QR code on your package.",
     confirmed: "Package confirmed",
-    confirmedNow: "This is your package. Bring it on election day.",
+    confirmedNow: "Bring it with you on election day.",
     confirmedEarlier: "You have already confirmed it. There is no need to scan again.",
     scanned: "Scanned",
     delivered: {
@@ -48,7 +48,7 @@ export const station = {
     },
     waiting: {
       title: "Will send when online",
-      message: "Your confirmation is saved on this phone.",
+      message: "It is saved on this phone.",
     },
     done: "Done",
     scanAgain: "Scan again",

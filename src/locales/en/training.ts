@@ -1,7 +1,7 @@
 export const training = {
   title: "Training",
   subtitle: "Learn at your own pace",
-  offline: "Offline. Videos need internet; quizzes work.",
+  offline: "Offline. Quizzes work, videos do not.",
   progress: "Training progress",
   about: "About this lesson",
   tile: {
@@ -39,7 +39,7 @@ export const training = {
   player: {
     play: "Play",
     pause: "Pause",
-    rewind: "Back {{seconds, number}} seconds",
+    rewind: "Rewind {{seconds, number}} seconds",
     forward: "Forward {{seconds, number}} seconds",
     position: "Position in the video",
     buffering: "Loading the video",

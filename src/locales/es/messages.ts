@@ -2,7 +2,7 @@ export const messages = {
   title: "Mensajes",
   subtitle: "De tu coordinador y tu organización",
   detailTitle: "Mensaje",
-  offline: "Sin conexión. Los mensajes nuevos llegarán al conectarte.",
+  offline: "Sin conexión. Puede haber mensajes nuevos.",
   unreadCount_one: "{{count, number}} sin leer",
   unreadCount_other: "{{count, number}} sin leer",
   noneUnread: "Nada nuevo",

@@ -2,7 +2,7 @@ export const messages = {
   title: "Messages",
   subtitle: "De votre coordinateur et de l’organisation",
   detailTitle: "Message",
-  offline: "Hors ligne. Les nouveaux messages arriveront avec le réseau.",
+  offline: "Hors ligne. De nouveaux messages peuvent être en attente.",
   unreadCount_one: "{{count, number}} non lu",
   unreadCount_other: "{{count, number}} non lus",
   noneUnread: "Rien de neuf",
