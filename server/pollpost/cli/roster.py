@@ -1,7 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Callable, Sequence
 from functools import partial
 from pathlib import Path
 from typing import Annotated
+from uuid import UUID
 
 import typer
 
@@ -16,16 +17,13 @@ from pollpost.cli.audience import (
 from pollpost.cli.credentials import CredentialsOutputOption, print_credentials, write_credentials
 from pollpost.cli.progress import show_progress
 from pollpost.cli.runner import run_command
-from pollpost.csv_output import format_csv_header, format_csv_rows
+from pollpost.events.audience import Audience
 from pollpost.resources import Resources
 from pollpost.roster import accounts, listing, readiness
 from pollpost.roster.models import ObserverStatus
 from pollpost.roster.staff_schemas import (
     Credentials,
-    ObserverContact,
     ObserverCreate,
-    Readiness,
-    RosterEntry,
     StationReference,
 )
 
@@ -133,13 +131,7 @@ def export_observers(
 ) -> None:
     """Write the roster, with observer codes, as a CSV file that import-observers reads."""
     audience = parse_audience(everyone, municipality, region, station_number, observer_codes)
-
-    async def write_roster(resources: Resources) -> None:
-        async with resources.create_session() as session:
-            roster = await listing.list_observers(session, audience)
-        _write_observers(output, RosterEntry, roster.items)
-
-    run_command(write_roster)
+    _write_csv(listing.export_roster, audience, output)
 
 
 @app.command()
@@ -153,13 +145,7 @@ def export_unready_observers(
 ) -> None:
     """Write who lacks a sign-in, a permission, a lesson or their package, as CSV."""
     audience = parse_audience(everyone, municipality, region, station_number, observer_codes)
-
-    async def write_readiness(resources: Resources) -> None:
-        async with resources.create_session() as session:
-            unready = await readiness.list_unready_observers(session, audience)
-        _write_observers(output, Readiness, unready.items)
-
-    run_command(write_readiness)
+    _write_csv(readiness.export_unready_observers, audience, output)
 
 
 def _set_observer_status(observer_code: str, status: ObserverStatus) -> None:
@@ -169,13 +155,17 @@ def _set_observer_status(observer_code: str, status: ObserverStatus) -> None:
     typer.echo(f"The account of {observer.full_name} is {status}.")
 
 
-def _write_observers(
-    output: Path, model: type[ObserverContact], observers: Sequence[ObserverContact]
+def _write_csv(
+    export_csv: Callable[[Resources, Sequence[UUID]], AsyncIterator[str]],
+    audience: Audience,
+    output: Path,
 ) -> None:
-    rows = (
-        [" ".join(value) if isinstance(value, list) else value for _, value in observer]
-        for observer in observers
-    )
-    content = format_csv_header(list(model.model_fields)) + format_csv_rows(rows)
-    output.write_text(content, encoding="utf-8", newline="")
-    typer.echo(f"Observers in {output}: {len(observers)}")
+    async def write_file(resources: Resources) -> None:
+        async with resources.create_session() as session:
+            observer_ids = await listing.list_observer_ids(session, audience)
+        with output.open("w", encoding="utf-8", newline="") as file:
+            async for chunk in export_csv(resources, observer_ids):
+                file.write(chunk)
+
+    run_command(write_file)
+    typer.echo(f"Wrote {output}.")

@@ -4,9 +4,8 @@ from collections.abc import Sequence
 
 from pollpost.imports.observer_rows import ObserverRow
 from pollpost.imports.rows import ParsedFile
-from pollpost.roster.listing import NO_PARTNER
 from pollpost.roster.models import Observer, ObserverStatus
-from pollpost.roster.partners import end_partnerships
+from pollpost.roster.partners import NO_PARTNER, end_partnerships
 
 
 def check_partner_codes(

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pollpost.auth.models import PasswordResetToken
 from pollpost.auth.sessions import replace_password, revoke_sessions
 from pollpost.errors import ConflictError, InvalidInputError
 from pollpost.events.audience import Audience, build_observer_filter, validate_audience
@@ -22,7 +23,7 @@ from pollpost.roster.credentials import (
 from pollpost.roster.models import Observer, ObserverStatus
 from pollpost.roster.partners import end_partnerships, pair_observers
 from pollpost.roster.phones import get_phone_region, normalize_phone
-from pollpost.roster.queries import get_observer_by_code, lock_roster
+from pollpost.roster.queries import get_observer_by_code, lock_roster, match_any
 from pollpost.roster.shifts import move_shifts
 from pollpost.roster.staff_schemas import Credentials, ObserverCreate, StationReference
 from pollpost.roster.stations import load_station_index
@@ -99,17 +100,33 @@ async def reissue_credentials(
     """Give a new password to the audience's active observers who have never signed in."""
     async with resources.create_session.begin() as session:
         await validate_audience(session, audience)
-        observers = await session.scalars(
-            select(Observer)
-            .where(
-                build_observer_filter(audience),
-                Observer.status == ObserverStatus.ACTIVE,
-                Observer.last_signed_in_at.is_(None),
-            )
-            .order_by(Observer.full_name)
+        is_eligible = and_(
+            build_observer_filter(audience),
+            Observer.status == ObserverStatus.ACTIVE,
+            Observer.last_signed_in_at.is_(None),
         )
-        credentials = await issue_passwords(observers.all(), report_progress)
+        result = await session.scalars(
+            select(Observer).where(is_eligible).order_by(Observer.full_name)
+        )
+        observers = result.all()
+        # Detached, so that a new hash is stored only for those who are added back below.
+        session.expunge_all()
+        credentials = await issue_passwords(observers, report_progress)
+
+        # Hashing can take a minute, and whoever signed in meanwhile keeps their password.
+        eligible_ids = set(
+            await session.scalars(
+                select(Observer.id).where(is_eligible).with_for_update(key_share=True, of=Observer)
+            )
+        )
+        session.add_all(observer for observer in observers if observer.id in eligible_ids)
+        await session.execute(
+            delete(PasswordResetToken).where(
+                match_any(PasswordResetToken.observer_id, eligible_ids)
+            )
+        )
         await session.flush()
+        credentials = [item for item in credentials if item.observer_id in eligible_ids]
         save_credentials(credentials)
     return credentials
 

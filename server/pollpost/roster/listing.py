@@ -1,14 +1,23 @@
-"""Lists of observers for staff, in station order."""
+"""CSV lists of observers for staff, in station order."""
 
-from sqlalchemy import case, select
+from collections.abc import AsyncIterator, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from pollpost.events.audience import Audience, build_observer_filter, validate_audience
+from pollpost.csv_output import format_csv_header, format_csv_rows
+from pollpost.events.audience import Audience, select_observer_ids, validate_audience
+from pollpost.resources import Resources
 from pollpost.roster.models import Observer, Station
-from pollpost.roster.staff_schemas import Roster
+from pollpost.roster.partners import NO_PARTNER
+from pollpost.roster.queries import match_any
 
-NO_PARTNER = "none"
+# Small enough that formatting one batch does not delay the other requests of an API process.
+BATCH_SIZE = 250
+
 STATION_ORDER = (Station.region, Station.municipality, Station.number, Observer.full_name)
 CONTACT_COLUMNS = (
     Observer.observer_code,
@@ -20,17 +29,39 @@ CONTACT_COLUMNS = (
 )
 
 
-async def list_observers(session: AsyncSession, audience: Audience) -> Roster:
+async def list_observer_ids(session: AsyncSession, audience: Audience) -> Sequence[UUID]:
     await validate_audience(session, audience)
+    statement = select_observer_ids(audience).join(Station).order_by(*STATION_ORDER)
+    return (await session.scalars(statement)).all()
+
+
+async def export_roster(resources: Resources, observer_ids: Sequence[UUID]) -> AsyncIterator[str]:
+    """Has the columns of the observer import, so that it can be edited and imported again."""
     partner = aliased(Observer)
     partner_code = case((Observer.works_alone, NO_PARTNER), else_=partner.observer_code)
-    result = await session.execute(
-        select(
-            *CONTACT_COLUMNS, Observer.email, Observer.status, partner_code.label("partner_code")
-        )
+    columns = (
+        *CONTACT_COLUMNS,
+        Observer.email,
+        partner_code.label("partner_code"),
+        Observer.status,
+    )
+    yield format_csv_header([column.name for column in columns])
+
+    statement = (
+        select(*columns)
         .join_from(Observer, Station)
         .outerjoin(partner, partner.id == Observer.partner_observer_id)
-        .where(build_observer_filter(audience))
-        .order_by(*STATION_ORDER)
     )
-    return Roster.model_validate({"items": result.all()})
+    async for rows in read_observer_batches(resources, statement, observer_ids):
+        yield format_csv_rows(rows)
+
+
+async def read_observer_batches(
+    resources: Resources, statement: Select[*tuple[Any, ...]], observer_ids: Sequence[UUID]
+) -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
+    """`statement` joins observers and stations. No connection is held between batches."""
+    for start in range(0, len(observer_ids), BATCH_SIZE):
+        is_in_batch = match_any(Observer.id, observer_ids[start : start + BATCH_SIZE])
+        async with resources.autocommit_engine.connect() as connection:
+            result = await connection.execute(statement.where(is_in_batch).order_by(*STATION_ORDER))
+        yield result.all()

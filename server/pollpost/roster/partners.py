@@ -6,6 +6,9 @@ from uuid import UUID
 
 from pollpost.roster.models import Observer, ObserverStatus
 
+# The `partner_code` of an observer who is exempt from automatic pairing.
+NO_PARTNER = "none"
+
 
 def end_partnerships(observers: Iterable[Observer], observer_ids: set[UUID]) -> None:
     for observer in observers:

@@ -1,98 +1,95 @@
 """Who is not ready for election day."""
 
-from typing import Any
+from collections.abc import AsyncIterator, Sequence
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Select, and_, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
+from pollpost.csv_output import format_csv_header, format_csv_rows
 from pollpost.devices.schemas import DevicePermissions
 from pollpost.devices.service import build_valid_session_filter
-from pollpost.events.audience import Audience, build_observer_filter, validate_audience
 from pollpost.packages.models import PackageReceipt
-from pollpost.roster.listing import CONTACT_COLUMNS, STATION_ORDER
+from pollpost.resources import Resources
+from pollpost.roster.listing import CONTACT_COLUMNS, read_observer_batches
 from pollpost.roster.models import Observer, ObserverStatus, Station
-from pollpost.roster.staff_schemas import Readiness, ReadinessList
 from pollpost.training.models import Lesson, LessonProgress, Quiz, QuizAttempt
 
 
-async def list_unready_observers(session: AsyncSession, audience: Audience) -> ReadinessList:
-    await validate_audience(session, audience)
-    lesson_count = await session.scalar(select(func.count(Lesson.id)).where(Lesson.is_published))
-    done_lessons = _select_done_lesson_counts().subquery()
-    devices = _select_latest_permissions().subquery()
-    rows = await session.execute(
+class Readiness(NamedTuple):
+    has_signed_in: bool
+    missing_permissions: str
+    unfinished_lesson_count: int
+    has_collected_package: bool
+
+
+READY = Readiness(
+    has_signed_in=True,
+    missing_permissions="",
+    unfinished_lesson_count=0,
+    has_collected_package=True,
+)
+
+
+async def export_unready_observers(
+    resources: Resources, observer_ids: Sequence[UUID]
+) -> AsyncIterator[str]:
+    yield format_csv_header([*(column.name for column in CONTACT_COLUMNS), *Readiness._fields])
+
+    statement = (
         select(
             *CONTACT_COLUMNS,
-            Observer.last_signed_in_at.is_not(None).label("has_signed_in"),
-            devices.c.permissions,
-            (lesson_count - func.coalesce(done_lessons.c.lesson_count, 0)).label(
-                "unfinished_lesson_count"
-            ),
-            PackageReceipt.observer_id.is_not(None).label("has_collected_package"),
+            Observer.last_signed_in_at.is_not(None),
+            _select_latest_permissions().scalar_subquery(),
+            _select_unfinished_lesson_count().scalar_subquery(),
+            exists().where(PackageReceipt.observer_id == Observer.id),
         )
         .join_from(Observer, Station)
-        .outerjoin(devices, devices.c.observer_id == Observer.id)
-        .outerjoin(done_lessons, done_lessons.c.observer_id == Observer.id)
-        .outerjoin(PackageReceipt, PackageReceipt.observer_id == Observer.id)
-        .where(build_observer_filter(audience), Observer.status == ObserverStatus.ACTIVE)
-        .order_by(*STATION_ORDER)
+        .where(Observer.status == ObserverStatus.ACTIVE)
     )
-    items = (
-        Readiness(**row, missing_permissions=_list_missing_permissions(row["permissions"]))
-        for row in rows.mappings()
-    )
-    return ReadinessList(items=[item for item in items if not _is_ready(item)])
+    async for rows in read_observer_batches(resources, statement, observer_ids):
+        unready_rows = []
+        for *contact, has_signed_in, permissions, unfinished_count, has_package in rows:
+            missing_permissions = _format_missing_permissions(permissions or {})
+            readiness = Readiness(has_signed_in, missing_permissions, unfinished_count, has_package)
+            if readiness != READY:
+                unready_rows.append([*contact, *readiness])
+        yield format_csv_rows(unready_rows)
 
 
-def _is_ready(readiness: Readiness) -> bool:
+def _format_missing_permissions(permissions: dict[str, bool]) -> str:
+    return " ".join(name for name in DevicePermissions.model_fields if not permissions.get(name))
+
+
+def _select_latest_permissions() -> Select[dict[str, Any] | None]:
     return (
-        readiness.has_signed_in
-        and not readiness.missing_permissions
-        and readiness.unfinished_lesson_count == 0
-        and readiness.has_collected_package
-    )
-
-
-def _list_missing_permissions(permissions: dict[str, bool] | None) -> list[str]:
-    return [name for name in DevicePermissions.model_fields if not (permissions or {}).get(name)]
-
-
-def _select_latest_permissions() -> Select[UUID, dict[str, Any] | None]:
-    return (
-        select(ObserverSession.observer_id, ObserverSession.permissions)
-        .join_from(ObserverSession, Observer)
-        .where(ObserverSession.device_updated_at.is_not(None), build_valid_session_filter())
-        .ext(distinct_on(ObserverSession.observer_id))
-        .order_by(ObserverSession.observer_id, ObserverSession.device_updated_at.desc())
-    )
-
-
-def _select_done_lesson_counts() -> Select[UUID, int]:
-    """A lesson is done when it is viewed and, if it has a quiz, passed."""
-    has_quiz = exists().where(Quiz.lesson_id == Lesson.id, Quiz.is_current)
-    passes = (
-        select(QuizAttempt.observer_id, Quiz.lesson_id)
-        .join_from(QuizAttempt, Quiz)
-        .where(QuizAttempt.passed)
-        .distinct()
-        .subquery()
-    )
-    return (
-        select(LessonProgress.observer_id, func.count().label("lesson_count"))
-        .join_from(LessonProgress, Lesson)
-        .outerjoin(
-            passes,
-            and_(
-                passes.c.observer_id == LessonProgress.observer_id, passes.c.lesson_id == Lesson.id
-            ),
-        )
+        select(ObserverSession.permissions)
         .where(
-            Lesson.is_published,
-            LessonProgress.viewed,
-            or_(passes.c.lesson_id.is_not(None), ~has_quiz),
+            ObserverSession.observer_id == Observer.id,
+            ObserverSession.device_updated_at.is_not(None),
+            build_valid_session_filter(),
         )
-        .group_by(LessonProgress.observer_id)
+        .order_by(ObserverSession.device_updated_at.desc())
+        .limit(1)
     )
+
+
+def _select_unfinished_lesson_count() -> Select[int]:
+    """A lesson is done when it is viewed and, if it has a quiz, passed."""
+    is_viewed = exists().where(
+        LessonProgress.observer_id == Observer.id,
+        LessonProgress.lesson_id == Lesson.id,
+        LessonProgress.viewed,
+    )
+    has_quiz = exists().where(Quiz.lesson_id == Lesson.id, Quiz.is_current)
+    is_passed = exists().where(
+        QuizAttempt.observer_id == Observer.id,
+        QuizAttempt.quiz_id == Quiz.id,
+        Quiz.lesson_id == Lesson.id,
+        QuizAttempt.passed,
+    )
+    is_done = and_(
+        is_viewed.correlate(Observer, Lesson), or_(~has_quiz, is_passed.correlate(Observer, Lesson))
+    )
+    return select(func.count(Lesson.id)).where(Lesson.is_published, ~is_done)

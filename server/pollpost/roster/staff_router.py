@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Path, Query
 
 from pollpost.auth.dependencies import require_coordinator
 from pollpost.auth.schemas import ObserverProfile
+from pollpost.csv_output import CsvResponse, create_csv_response
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.events.audience import Audience
 from pollpost.roster import accounts, listing, readiness
@@ -12,8 +13,6 @@ from pollpost.roster.staff_schemas import (
     Credentials,
     CredentialsList,
     ObserverCreate,
-    ReadinessList,
-    Roster,
     StationReference,
 )
 
@@ -22,18 +21,22 @@ router = APIRouter(tags=["roster"], dependencies=[Depends(require_coordinator)])
 ObserverCodePath = Annotated[str, Path(alias="observerCode")]
 
 
-@router.get("/observers")
-async def list_observers(
-    audience: Annotated[Audience, Query()], session: DatabaseSession
-) -> Roster:
-    return await listing.list_observers(session, audience)
+@router.get("/observers", response_class=CsvResponse)
+async def export_observers(
+    audience: Annotated[Audience, Query()], session: DatabaseSession, resources: AppResources
+) -> CsvResponse:
+    observer_ids = await listing.list_observer_ids(session, audience)
+    return create_csv_response(listing.export_roster(resources, observer_ids), "observers.csv")
 
 
-@router.get("/unready-observers")
-async def list_unready_observers(
-    audience: Annotated[Audience, Query()], session: DatabaseSession
-) -> ReadinessList:
-    return await readiness.list_unready_observers(session, audience)
+@router.get("/unready-observers", response_class=CsvResponse)
+async def export_unready_observers(
+    audience: Annotated[Audience, Query()], session: DatabaseSession, resources: AppResources
+) -> CsvResponse:
+    """The active observers who lack a sign-in, a permission, a lesson or their package."""
+    observer_ids = await listing.list_observer_ids(session, audience)
+    chunks = readiness.export_unready_observers(resources, observer_ids)
+    return create_csv_response(chunks, "unready-observers.csv")
 
 
 @router.post("/observers")

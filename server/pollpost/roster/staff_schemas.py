@@ -3,7 +3,6 @@ from uuid import UUID
 from pydantic import Field
 
 from pollpost.roster.fields import Email, ObserverCode, SingleLine
-from pollpost.roster.models import ObserverStatus
 from pollpost.schemas import ApiModel, StaffInputModel
 
 
@@ -34,35 +33,3 @@ class Credentials(ApiModel):
 
 class CredentialsList(ApiModel):
     items: list[Credentials]
-
-
-class ObserverContact(ApiModel):
-    observer_code: str
-    full_name: str
-    phone: str
-    region: str
-    municipality: str
-    station_number: str
-
-
-class RosterEntry(ObserverContact):
-    email: str | None
-    partner_code: str | None
-    """`none` if the observer is exempt from automatic pairing."""
-    status: ObserverStatus
-
-
-class Roster(ApiModel):
-    items: list[RosterEntry]
-
-
-class Readiness(ObserverContact):
-    has_signed_in: bool
-    missing_permissions: list[str]
-    """As last reported by a signed-in phone. All of them, if there is no report."""
-    unfinished_lesson_count: int
-    has_collected_package: bool
-
-
-class ReadinessList(ApiModel):
-    items: list[Readiness]

@@ -1,7 +1,11 @@
+import asyncio
 import csv
 
 import pytest
 
+from pollpost.events.audience import Audience
+from pollpost.roster import listing
+from pollpost.roster.accounts import reissue_credentials
 from pollpost.roster.models import Observer
 from tests.factories import PASSWORD, create_observer, create_observer_headers, create_station
 
@@ -186,6 +190,39 @@ async def test_reissue_skips_those_who_have_signed_in(client, observer, coordina
     assert response.json() == {"items": []}
 
 
+async def test_reissue_skips_one_who_signs_in_during_hashing(resources, client, observer):
+    loop = asyncio.get_running_loop()
+
+    def sign_in_from_hashing_thread(*_progress):
+        request = sign_in(client, observer.observer_code, PASSWORD)
+        asyncio.run_coroutine_threadsafe(request, loop).result(timeout=10)
+
+    credentials = await reissue_credentials(
+        resources, Audience(everyone=True), report_progress=sign_in_from_hashing_thread
+    )
+
+    assert credentials == []
+    assert (await sign_in(client, observer.observer_code, PASSWORD)).status_code == 200
+
+
+async def test_roster_keeps_station_order_across_batches(
+    resources, client, coordinator_headers, monkeypatch
+):
+    monkeypatch.setattr(listing, "BATCH_SIZE", 2)
+    for number in "312":
+        await create_observer(
+            resources, station_id=(await create_station(resources, number=number)).id
+        )
+
+    response = await client.get("/staff/observers?everyone=true", headers=coordinator_headers)
+
+    assert [row["station_number"] for row in csv.DictReader(response.text.splitlines())] == [
+        "1",
+        "2",
+        "3",
+    ]
+
+
 async def test_roster_lists_only_the_audience(client, resources, observer, coordinator_headers):
     await create_observer(resources)
 
@@ -195,4 +232,5 @@ async def test_roster_lists_only_the_audience(client, resources, observer, coord
         headers=coordinator_headers,
     )
 
-    assert [item["observerCode"] for item in response.json()["items"]] == [observer.observer_code]
+    rows = csv.DictReader(response.content.decode("utf-8-sig").splitlines())
+    assert [row["observer_code"] for row in rows] == [observer.observer_code]

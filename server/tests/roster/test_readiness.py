@@ -22,7 +22,9 @@ ALL_GRANTED = {"location": True, "camera": True, "microphone": True, "notificati
 def list_unready(client, coordinator_headers):
     async def list_unready():
         path = "/staff/unready-observers?everyone=true"
-        return (await client.get(path, headers=coordinator_headers)).json()["items"]
+        response = await client.get(path, headers=coordinator_headers)
+        assert response.status_code == 200
+        return list(csv.DictReader(response.text.splitlines()))
 
     return list_unready
 
@@ -52,8 +54,8 @@ async def test_new_observer_lacks_everything(resources, list_unready):
 
     [item] = await list_unready()
 
-    assert (item["hasSignedIn"], item["hasCollectedPackage"]) == (False, False)
-    assert item["missingPermissions"] == list(ALL_GRANTED)
+    assert (item["has_signed_in"], item["has_collected_package"]) == ("no", "no")
+    assert item["missing_permissions"] == "location camera microphone notifications"
 
 
 @pytest.mark.usefixtures("observer")
@@ -70,7 +72,7 @@ async def test_disabled_observer_is_not_listed(resources, list_unready):
 async def test_permissions_are_those_of_the_latest_phone(client, observer_headers, list_unready):
     await report_permissions(client, observer_headers, ALL_GRANTED | {"microphone": False})
 
-    assert (await list_unready())[0]["missingPermissions"] == ["microphone"]
+    assert (await list_unready())[0]["missing_permissions"] == "microphone"
 
 
 async def test_lesson_is_finished_when_viewed_and_passed(
@@ -89,7 +91,20 @@ async def test_lesson_is_finished_when_viewed_and_passed(
     for lesson, correct_count in ((passed, 5), (passed, 4), (failed, 1), (not_viewed, 5)):
         await post_attempt(client, observer_headers, build_attempt(lesson, correct_count))
 
-    assert (await list_unready())[0]["unfinishedLessonCount"] == 2
+    assert (await list_unready())[0]["unfinished_lesson_count"] == "2"
+
+
+async def test_progress_of_one_observer_does_not_count_for_another(
+    resources, client, observer_headers, list_unready
+):
+    await create_observer(resources)
+    await publish_course(resources, build_lesson())
+    [lesson] = await get_lessons(client, observer_headers)
+
+    await put_progress(client, observer_headers, lesson, 10)
+    await post_attempt(client, observer_headers, build_attempt(lesson, 5))
+
+    assert [row["unfinished_lesson_count"] for row in await list_unready()] == ["1"]
 
 
 async def test_v6_name_stays_text_in_the_export(resources, run_cli, tmp_path):
