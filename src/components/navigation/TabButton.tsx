@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
   },
   count: { fontSize: 11, lineHeight: 17 },
-  label: { fontSize: 11.5, lineHeight: 16 },
+  label: { fontSize: 11, lineHeight: 16 },
 });

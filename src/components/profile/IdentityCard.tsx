@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useAssignment } from "@/hooks/useAssignment";
 import { useSetting } from "@/stores/session";
 import { colors, radii, spacing } from "@/theme";
@@ -18,9 +19,7 @@ export function IdentityCard(): ReactNode {
       <Avatar name={assignment?.observer.fullName} variant="solid" size={72} />
       {assignment && (
         <View style={styles.name}>
-          <Text role="heading" variant="title" isCentered>
-            {assignment.observer.fullName}
-          </Text>
+          <Title isCentered>{assignment.observer.fullName}</Title>
           <Text variant="caption" isMuted isCentered>
             {`${t("home.station", { number: assignment.station.number })} · ${assignment.station.name}`}
           </Text>

@@ -10,8 +10,8 @@ const VARIANTS = {
   outlined: { foreground: colors.text, background: colors.white, border: colors.border },
   primary: { foreground: colors.white, background: colors.primary, border: "transparent" },
   plain: { foreground: colors.textMuted, background: "transparent", border: "transparent" },
-  /** For a camera image or a photo. */
-  overlay: { foreground: colors.white, background: colors.scrim, border: colors.translucent },
+  /** For a dark background. */
+  overlay: { foreground: colors.white, background: colors.translucent, border: "transparent" },
 };
 
 interface IconButtonProps {

@@ -8,6 +8,7 @@ import { spacing } from "@/theme";
 
 import { Illustration, type IllustrationProps } from "./illustrations/Illustration";
 import { Text } from "./Text";
+import { Title } from "./Title";
 
 interface IllustratedStateProps extends Omit<IllustrationProps, "width"> {
   title: string;
@@ -33,16 +34,14 @@ export function IllustratedState({
   }, [scale]);
 
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isNarrow && styles.narrowState]}>
       <Animated.View style={[styles.illustration, entranceStyle]}>
-        <Illustration scene={scene} badge={badge} width={isNarrow ? 132 : 180} />
+        <Illustration scene={scene} badge={badge} width={isNarrow ? 120 : 180} />
       </Animated.View>
       <View style={styles.text}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
+        <Title isCentered>{title}</Title>
         {message ? (
-          <Text isMuted isCentered>
+          <Text variant={isNarrow ? "label" : "body"} weight="regular" isMuted isCentered>
             {message}
           </Text>
         ) : null}
@@ -60,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.md,
   },
+  narrowState: { gap: spacing.xs, paddingHorizontal: 0, paddingBottom: 0 },
   illustration: { alignSelf: "center" },
   text: { gap: spacing.xs, marginBottom: spacing.xxs },
 });

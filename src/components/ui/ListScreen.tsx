@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
-import { getScrollProps, type Refresh } from "./scrollProps";
+import { type Refresh, useScreenScroll } from "./useScreenScroll";
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Turns pull to refresh on. */
@@ -19,9 +19,10 @@ export function ListScreen<Item>({
   list,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
+  const { isScrolled, scrollProps } = useScreenScroll(refresh, gap);
   return (
-    <ScreenFrame {...frameProps}>
-      <FlatList {...getScrollProps(refresh, gap)} {...list} />
+    <ScreenFrame {...frameProps} isScrolled={isScrolled}>
+      <FlatList {...scrollProps} {...list} />
     </ScreenFrame>
   );
 }

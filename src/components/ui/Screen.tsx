@@ -7,7 +7,7 @@ import {
 import { sizes, spacing } from "@/theme";
 
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
-import { getScrollProps, type Refresh } from "./scrollProps";
+import { type Refresh, useScreenScroll } from "./useScreenScroll";
 
 interface ScreenProps extends ScreenFrameProps {
   /** Turns pull to refresh on. */
@@ -26,13 +26,10 @@ export function Screen({
   children,
   ...frameProps
 }: ScreenProps): ReactNode {
+  const { isScrolled, scrollProps } = useScreenScroll(refresh, gap);
   return (
-    <ScreenFrame {...frameProps}>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={sizes.control}
-        {...getScrollProps(refresh, gap)}
-      >
+    <ScreenFrame {...frameProps} isScrolled={isScrolled}>
+      <KeyboardAwareScrollView ref={scrollRef} bottomOffset={sizes.control} {...scrollProps}>
         {children}
       </KeyboardAwareScrollView>
     </ScreenFrame>

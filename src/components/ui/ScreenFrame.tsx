@@ -21,9 +21,10 @@ export function ScreenFrame({
   subheader,
   footer,
   hasFooterDivider,
+  isScrolled,
   children,
   ...headerProps
-}: ScreenFrameProps & { children: ReactNode }): ReactNode {
+}: ScreenFrameProps & { isScrolled?: boolean; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset of a tab.
   const paddingBottom = headerProps.isTab ? 0 : insets.bottom;
@@ -34,6 +35,7 @@ export function ScreenFrame({
     >
       <ScreenHeader {...headerProps} />
       {subheader ? <View style={styles.subheader}>{subheader}</View> : null}
+      <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
       {children}
       {footer ? (
         <View style={[styles.footer, hasFooterDivider && styles.divider]}>{footer}</View>
@@ -50,6 +52,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,
   },
+  scrollEdge: { height: 1 },
+  visibleScrollEdge: { backgroundColor: colors.track },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,

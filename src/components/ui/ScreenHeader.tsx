@@ -3,6 +3,7 @@ import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { colors, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
@@ -37,6 +38,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps & { isDark?: boolean }): ReactNode {
   const { t } = useTranslation();
   const slots = use(ScreenSlotsContext);
+  const isNarrow = useIsNarrow();
   const color = isDark ? colors.white : undefined;
   return (
     <View style={styles.header}>
@@ -54,7 +56,8 @@ export function ScreenHeader({
           {title ? (
             <Text
               role="heading"
-              variant={isTab ? "title" : "heading"}
+              variant={isTab && !isNarrow ? "title" : "heading"}
+              style={!isTab && isNarrow && styles.narrowTitle}
               color={color}
               numberOfLines={2}
               maxFontSizeMultiplier={1.2}
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
   },
+  narrowTitle: { fontSize: 19, lineHeight: 22 },
   titles: { flex: 1 },
 });

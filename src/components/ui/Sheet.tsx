@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "@/theme";
 
 import { Text } from "./Text";
+import { Title } from "./Title";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -54,9 +55,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
               <View style={styles.text}>
-                <Text role="heading" variant="title">
-                  {title}
-                </Text>
+                <Title>{title}</Title>
                 {message ? <Text isMuted>{message}</Text> : null}
               </View>
               {children}

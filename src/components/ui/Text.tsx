@@ -11,7 +11,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: string;

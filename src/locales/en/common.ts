@@ -16,7 +16,7 @@ export const common = {
   },
   loadFailed: {
     title: "This did not load",
-    message: "Something went wrong on the way. Try again in a moment.",
+    message: "Wait a moment, then try again.",
     offlineTitle: "You are offline",
     offlineMessage: "Connect once to download this. After that it works without internet.",
   },

@@ -16,7 +16,7 @@ export const common = {
   },
   loadFailed: {
     title: "No se pudo cargar",
-    message: "Algo salió mal. Vuelve a intentarlo en un momento.",
+    message: "Espera un momento y vuelve a intentarlo.",
     offlineTitle: "No tienes conexión",
     offlineMessage: "Conéctate una vez para descargarlo. Después funciona sin internet.",
   },

@@ -16,7 +16,7 @@ export const common = {
   },
   loadFailed: {
     title: "Le chargement a échoué",
-    message: "Un problème est survenu. Réessayez dans un instant.",
+    message: "Patientez un instant, puis réessayez.",
     offlineTitle: "Vous êtes hors ligne",
     offlineMessage:
       "Connectez-vous une fois pour télécharger ce contenu. Il restera disponible sans internet.",

@@ -22,7 +22,7 @@ export const profile = {
     confirm: "Oui, me déconnecter",
   },
   blocked: {
-    title: "Déconnexion impossible pour l’instant",
+    title: "Déconnexion bloquée",
     message: "Terminez d’abord ceci, pour ne rien perdre.",
     alarm: "Votre alerte est en cours",
     alarmAdvice: "Arrêtez-la une fois en sécurité",
