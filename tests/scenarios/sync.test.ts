@@ -1,0 +1,46 @@
+import logins from "@dev/logins.json";
+import { insertMessages } from "@tests/support/messages";
+import { getInstantAt, startScenario } from "@tests/support/scenario";
+
+const getStatus = ({ observer }) => observer.synchronizer.store.getState().status;
+
+test("a sync with nothing changed downloads at most 5 kB", async () => {
+  const scenario = await startScenario();
+  await scenario.server.seed();
+  await insertMessages(scenario.server, 200, getInstantAt("11:00"));
+  await scenario.signIn(logins.observers[0]);
+  let byteCount = 0;
+  scenario.phone.network.intercept(async (_request, forward) => {
+    const response = await forward();
+    byteCount += Buffer.byteLength(response.body);
+    return response;
+  });
+
+  await scenario.observer.sync();
+
+  expect(byteCount).toBeGreaterThan(0);
+  expect(byteCount).toBeLessThanOrEqual(5000);
+});
+
+test("a failed sync is repeated after 30 s", async () => {
+  const scenario = await startScenario();
+  await scenario.signIn();
+  scenario.phone.set({ networkMode: "refused" });
+  await scenario.observer.sync();
+  scenario.phone.set({ networkMode: "online" });
+  expect(getStatus(scenario)).toBe("failed");
+
+  await scenario.phone.advance(30_000);
+
+  expect(getStatus(scenario)).toBe("idle");
+});
+
+test("a connected network that reaches no server counts as offline", async () => {
+  const scenario = await startScenario();
+  await scenario.signIn();
+  scenario.phone.set({ networkMode: "captivePortal" });
+
+  await scenario.observer.sync();
+
+  expect(scenario.runtime.connectivity.getState().isOnline).toBe(false);
+});
