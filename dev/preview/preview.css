@@ -11,9 +11,10 @@
 .phone {
   flex: none;
   width: 390px;
-  height: min(844px, 100vh - 56px);
-  border: 10px solid #111a32;
-  border-radius: 40px;
+  height: min(844px, 100vh - 80px);
+  border: solid #111a32;
+  border-width: 24px 10px;
+  border-radius: 32px;
   background: white;
   box-shadow: 0 24px 60px rgb(17 26 50 / 25%);
 }

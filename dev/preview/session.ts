@@ -6,6 +6,7 @@ import type { Credentials } from "@/lib/session/account";
 import { type AppRuntime, getAppRuntime } from "@/lib/sync/appRuntime";
 
 import { createFakePhone, type FakePhone } from "../fakePhone";
+import type { FakeCamera } from "../fakes/camera";
 import type { PhoneState } from "../fakes/state";
 import { erasePersistentMaps, loadPersistentMap, waitForPendingWrites } from "./persistence";
 import { drawRecordPhoto } from "./recordSheet";
@@ -14,6 +15,7 @@ import { createPreviewViews } from "./views";
 /** What the control panel and the browser tests drive. */
 export interface PreviewSession {
   phone: FakePhone;
+  camera: FakeCamera;
   runtime: AppRuntime;
   /** Signs in without the form. Rejects with the failure's name. */
   signIn(credentials: Credentials): Promise<void>;
@@ -83,6 +85,7 @@ export async function startPreviewSession(): Promise<PreviewSession> {
 
   const session: PreviewSession = {
     phone,
+    camera: phone.app.camera,
     runtime,
     async signIn(credentials) {
       await runtime.start();

@@ -2,12 +2,18 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
-import type { DeviceViews, PhotoCameraProps, QrScannerProps } from "@/lib/device/views";
+import type {
+  DeviceViews,
+  PhotoCameraProps,
+  QrScannerProps,
+  VideoRecorderProps,
+} from "@/lib/device/views";
 
 import type { FakePhone } from "../fakePhone";
 import { LessonVideo } from "./LessonVideo";
 import { findSignedInLogin } from "./logins";
 import { drawRecordScene } from "./recordSheet";
+import { RoomScene } from "./RoomScene";
 
 function getSceneClass(isTorchOn: boolean): string {
   return isTorchOn ? "camera-scene torch" : "camera-scene";
@@ -15,7 +21,8 @@ function getSceneClass(isTorchOn: boolean): string {
 
 /** The fake phone's views, with a picture for each. */
 export function createPreviewViews(phone: FakePhone): DeviceViews {
-  const fakeViews = phone.app.services.views;
+  const { camera, services } = phone.app;
+  const fakeViews = services.views;
 
   function PhotoCamera(props: PhotoCameraProps): ReactNode {
     const [sceneUrl] = useState(() => drawRecordScene().toDataURL("image/jpeg"));
@@ -33,7 +40,7 @@ export function createPreviewViews(phone: FakePhone): DeviceViews {
     return (
       <View style={props.style}>
         <div className={`${getSceneClass(props.isTorchOn)} package`} aria-hidden>
-          <div className="package-label" onClick={() => phone.app.camera.scan(packageCode)}>
+          <div className="package-label" onClick={() => camera.scan(packageCode)}>
             <QRCode value={packageCode} size={120} />
             Observer package
           </div>
@@ -43,8 +50,17 @@ export function createPreviewViews(phone: FakePhone): DeviceViews {
     );
   }
 
+  function VideoRecorder(props: VideoRecorderProps): ReactNode {
+    return (
+      <View style={props.style}>
+        <RoomScene />
+        <fakeViews.VideoRecorder {...props} />
+      </View>
+    );
+  }
+
   return {
-    ...fakeViews,
+    VideoRecorder,
     PhotoCamera,
     QrScanner,
     LessonPlayer: (props) => <LessonVideo phone={phone} {...props} />,

@@ -32,7 +32,7 @@ interface ControlPanelProps {
 }
 
 export function ControlPanel({ session, onShutDown }: ControlPanelProps): ReactNode {
-  const { phone } = session;
+  const { camera, phone } = session;
   const state = useStore(phone.state);
 
   const signInActions = logins.observers.map(({ fullName, observerCode, password }): Action => ({
@@ -46,9 +46,9 @@ export function ControlPanel({ session, onShutDown }: ControlPanelProps): ReactN
   const scanActions: Action[] = [
     {
       label: "Own package",
-      run: () => phone.app.camera.scan(findSignedInLogin(session)?.packageCode ?? ""),
+      run: () => camera.scan(findSignedInLogin(session)?.packageCode ?? ""),
     },
-    { label: "Another package", run: () => phone.app.camera.scan("PACKAGE-OF-ANOTHER-OBSERVER") },
+    { label: "Another package", run: () => camera.scan("PACKAGE-OF-ANOTHER-OBSERVER") },
   ];
 
   return (
