@@ -1,10 +1,14 @@
 """CSV that is safe to open in a spreadsheet."""
 
+import asyncio
 import csv
 import io
 from collections.abc import AsyncIterable, Iterable, Sequence
 from datetime import datetime
+from pathlib import Path
 
+import aiofiles
+import aiofiles.os
 from fastapi.responses import StreamingResponse
 
 # Excel reads a file without it in the system code page.
@@ -36,6 +40,18 @@ def format_csv_rows(rows: Iterable[Sequence[object]]) -> str:
 def format_csv_header(column_names: Sequence[str]) -> str:
     """The start of a file. Write it as UTF-8 with `newline=""`."""
     return BYTE_ORDER_MARK + format_csv_rows([column_names])
+
+
+async def write_csv_file(chunks: AsyncIterable[str], path: Path) -> None:
+    """Replaces `path` only when complete, so that a failed export leaves the previous one."""
+    temporary_path = path.with_name(f"{path.name}.partial")
+    try:
+        async with aiofiles.open(temporary_path, "w", encoding="utf-8", newline="") as file:
+            async for chunk in chunks:
+                await file.write(chunk)
+        await aiofiles.os.replace(temporary_path, path)
+    finally:
+        await asyncio.to_thread(temporary_path.unlink, missing_ok=True)
 
 
 class CsvResponse(StreamingResponse):

@@ -5,14 +5,14 @@ from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
-import aiofiles
 import aiofiles.os
 import typer
 from pydantic import TypeAdapter
 from rich.console import Console
 from rich.table import Table
 
-from pollpost.cli.runner import run_command
+from pollpost.cli.runner import exit_with_error, run_command
+from pollpost.csv_output import write_csv_file
 from pollpost.json_files import read_json_file
 from pollpost.reports import export, forms
 from pollpost.reports.staff_schemas import FormExtension, FormPublications
@@ -109,17 +109,23 @@ def export_photos(
 ) -> None:
     """Copy a form's photos, named by observer code, acknowledgement, field and photo id."""
 
-    async def copy_photos(resources: Resources) -> int:
+    async def copy_photos(resources: Resources) -> None:
         form_id = await _get_form_id(resources, form_key)
         await aiofiles.os.makedirs(output_directory, exist_ok=True)
-        photo_count = 0
+        copied_count = 0
+        missing_keys = []
         async for media_key, file_name in export.list_photo_files(resources, form_id):
             source_path = resources.media.get_path(media_key)
-            await asyncio.to_thread(shutil.copyfile, source_path, output_directory / file_name)
-            photo_count += 1
-        return photo_count
+            if await aiofiles.os.path.exists(source_path):
+                await asyncio.to_thread(shutil.copyfile, source_path, output_directory / file_name)
+                copied_count += 1
+            else:
+                missing_keys.append(media_key)
+        typer.echo(f"Photos copied to {output_directory}: {copied_count}")
+        if missing_keys:
+            exit_with_error("\n".join(["MEDIA_DIRECTORY lacks these files:", *missing_keys]))
 
-    typer.echo(f"Photos copied to {output_directory}: {run_command(copy_photos)}")
+    run_command(copy_photos)
 
 
 async def _get_form_id(resources: Resources, form_key: str) -> UUID:
@@ -132,9 +138,7 @@ def _write_csv(
 ) -> None:
     async def write_file(resources: Resources) -> None:
         form_id = await _get_form_id(resources, form_key)
-        async with aiofiles.open(output, "w", encoding="utf-8", newline="") as file:
-            async for chunk in export_csv(resources, form_id):
-                await file.write(chunk)
+        await write_csv_file(export_csv(resources, form_id), output)
 
     run_command(write_file)
     typer.echo(f"Wrote {output}.")

@@ -12,25 +12,27 @@ from pollpost.reports.definition import FieldKind, FormDefinition, parse_definit
 from pollpost.reports.models import Report, ReportFormVersion, ReportPhoto
 from pollpost.reports.validation import find_failed_sum_checks
 from pollpost.resources import Resources
+from pollpost.roster.listing import (
+    BATCH_SIZE,
+    CONTACT_COLUMNS,
+    STATION_ORDER,
+    read_observer_batches,
+)
 from pollpost.roster.models import Observer, ObserverStatus, Station
 
-# Small enough that formatting one batch does not delay the other requests of an API process.
-BATCH_SIZE = 250
 LIST_SEPARATOR = " | "
 
-_STATION_COLUMNS = (
-    Station.region,
-    Station.municipality,
-    Station.number.label("station_number"),
-    Station.name.label("station_name"),
-)
 _REPORT_COLUMNS = (
     Report.id.label("report_id"),
     Report.server_ack,
     Report.form_version,
     Observer.observer_code,
     Observer.full_name,
-    *_STATION_COLUMNS,
+    Station.region,
+    Station.municipality,
+    Station.number.label("station_number"),
+    Station.name.label("station_name"),
+    (Report.station_id == Observer.station_id).label("is_assigned_station"),
     Report.started_at,
     Report.submitted_at,
     Report.received_at,
@@ -75,17 +77,20 @@ async def export_reports(resources: Resources, form_id: UUID) -> AsyncIterator[s
 
 async def export_missing_observers(resources: Resources, form_id: UUID) -> AsyncIterator[str]:
     """CSV of the active observers from whom no report on the form has been received."""
-    columns = (Observer.observer_code, Observer.full_name, Observer.phone, *_STATION_COLUMNS)
-    yield format_csv_header([column.name for column in columns])
+    yield format_csv_header([column.name for column in CONTACT_COLUMNS])
 
     has_report = exists().where(Report.observer_id == Observer.id, Report.form_id == form_id)
     statement = (
-        select(*columns)
+        select(*CONTACT_COLUMNS)
         .join_from(Observer, Station)
         .where(Observer.status == ObserverStatus.ACTIVE, ~has_report)
     )
-    async for rows in _read_batches(resources, statement, [Observer.observer_code]):
-        yield format_csv_rows(row[: len(columns)] for row in rows)
+    async with resources.create_session() as session:
+        result = await session.scalars(
+            statement.with_only_columns(Observer.id).order_by(*STATION_ORDER)
+        )
+    async for rows in read_observer_batches(resources, statement, result.all()):
+        yield format_csv_rows(rows)
 
 
 async def list_photo_files(resources: Resources, form_id: UUID) -> AsyncIterator[tuple[str, str]]:

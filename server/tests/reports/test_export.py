@@ -7,7 +7,7 @@ import pytest
 from pollpost.clock import get_current_time
 from pollpost.reports import export
 from pollpost.roster.models import ObserverStatus
-from tests.factories import create_observer
+from tests.factories import create_observer, create_station
 from tests.reports.factories import NOTES_FIELD, VOTERS_FIELD, build_photo_request, publish_form
 
 BALLOTS_FIELD = VOTERS_FIELD | {"id": "ballots"}
@@ -51,6 +51,15 @@ async def test_row_has_the_late_flag_and_both_times(resources, post_report, expo
 
     assert (row["is_late"], row["submitted_at"]) == ("yes", "2020-05-09T12:05:00+00:00")
     assert row["received_at"][:19] == response.json()["receivedAt"][:19]
+
+
+async def test_row_shows_a_station_that_the_observer_is_not_assigned_to(
+    form, post_report, export_rows, resources
+):
+    await post_report(form)
+    await post_report(form, stationId=str((await create_station(resources)).id))
+
+    assert [row["is_assigned_station"] for row in await export_rows()] == ["yes", "no"]
 
 
 async def test_row_counts_received_and_expected_photos(

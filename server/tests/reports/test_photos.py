@@ -1,5 +1,6 @@
 import asyncio
 import hashlib
+import shutil
 from uuid import uuid4
 
 import pytest
@@ -110,3 +111,15 @@ async def test_export_photos_copies_each_under_a_descriptive_name(
 
     [path] = (tmp_path / "export").glob(f"{observer.observer_code}_*_record_{PHOTO_ID}.jpg")
     assert path.read_bytes() == JPEG_BYTES
+
+
+async def test_export_photos_names_a_file_that_the_volume_lacks(
+    post_photo, run_cli, settings, tmp_path
+):
+    await post_photo()
+    shutil.rmtree(settings.media_directory)
+
+    result = await run_cli("export-photos", "turnout", "--output-directory", tmp_path / "export")
+
+    assert result.exit_code == 1
+    assert PHOTO_ID in result.stderr

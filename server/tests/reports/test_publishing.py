@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from tests.events.support import connect_phone, receive_frame
 from tests.reports.factories import NOTES_FIELD, VOTERS_FIELD, build_form
 
 FLAG_FIELD = {"id": "flag", "label": "Flag", "kind": "bool"}
@@ -158,3 +159,17 @@ async def test_list_forms_counts_reports(form, post_report, run_cli):
     result = await run_cli("list-forms")
 
     assert result.stdout.splitlines()[1].split()[-2:] == ["1", "no"]
+
+
+@pytest.mark.parametrize(
+    "arguments",
+    [("extend-form", "turnout", "--closes-at", LATER_TIME), ("withdraw-form", "turnout")],
+    ids=["extend", "withdraw"],
+)
+async def test_connected_phone_is_told_of_a_change(
+    form, run_cli, server_url, observer_headers, arguments
+):
+    async with connect_phone(server_url, observer_headers) as socket:
+        await run_cli(*arguments)
+
+        assert await receive_frame(socket, "content-changed")
