@@ -76,6 +76,7 @@ export function useSosHold(): SosHold {
     onAccessibilityAction: () => raiseAlarm(observer),
     pressRetentionOffset: RETENTION_OFFSET,
     onPressIn: () => setPhase("holding"),
+    onPress: () => setPhase("released"),
     onPressOut: () => setPhase((current) => (current === "holding" ? "released" : current)),
   };
   const openProps = { accessibilityHint: t("sos.button.open"), onPress: openAlarmScreen };

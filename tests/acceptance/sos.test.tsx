@@ -118,7 +118,7 @@ describe("the alarm screen", () => {
   test("the red bar leads back to it", async () => {
     const app = await openHome();
     await openActiveAlarm(app);
-    await app.press("Use the app, keep the alarm on");
+    await app.press("Hide this screen and keep the alarm on");
 
     await app.press(/^Alarm active · 00:03/);
 

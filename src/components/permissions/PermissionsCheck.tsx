@@ -6,6 +6,7 @@ import { Banner } from "@/components/ui/Banner";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { logError } from "@/lib/log";
 import { requestAccess } from "@/lib/permissions/access";
@@ -41,9 +42,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
   return (
     <>
       <View style={styles.group}>
-        <Text role="heading" variant="title">
-          {t(isReady ? "permissions.readyHeading" : "permissions.heading")}
-        </Text>
+        <Title>{t(isReady ? "permissions.readyHeading" : "permissions.heading")}</Title>
         <Text isMuted>{t(isReady ? "permissions.readyIntro" : "permissions.intro")}</Text>
       </View>
       <View style={styles.group}>

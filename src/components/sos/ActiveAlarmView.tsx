@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useAlarmProgress } from "@/hooks/useAlarmProgress";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
@@ -69,9 +70,7 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
       >
         <View style={styles.header}>
           <View style={styles.headerText}>
-            <Text role="heading" variant={isNarrow ? "heading" : "title"} color={colors.white}>
-              {title}
-            </Text>
+            <Title color={colors.white}>{title}</Title>
             <Text
               role="timer"
               aria-label={t("sos.elapsed", { time: elapsed })}
@@ -92,14 +91,6 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
             {t("sos.notice")}
           </Text>
         </View>
-        <Button
-          variant="translucent"
-          size="medium"
-          icon="chevron-down"
-          label={t("sos.leave")}
-          onPress={goBack}
-          style={styles.leaveButton}
-        />
       </ScrollView>
       <View style={styles.footer}>
         <ContactButtons
@@ -107,12 +98,23 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
           size={buttonSize}
           getSmsBody={() => getSmsBody(observer)}
         />
-        <Button
-          variant={isDelivered ? "inverseDanger" : "translucent"}
-          size={buttonSize}
-          label={t("sos.stop.action")}
-          onPress={() => setIsConfirming(true)}
-        />
+        <View style={styles.actions}>
+          <Button
+            variant="translucent"
+            size={buttonSize}
+            icon={isNarrow ? undefined : "chevron-down"}
+            label={t("sos.hide")}
+            accessibilityLabel={t("sos.hideLabel")}
+            onPress={goBack}
+          />
+          <Button
+            variant={isDelivered ? "inverseDanger" : "translucent"}
+            size={buttonSize}
+            label={t("sos.stop.action")}
+            onPress={() => setIsConfirming(true)}
+            style={styles.stopButton}
+          />
+        </View>
       </View>
       <StopAlarmSheet alarm={alarm} isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
@@ -137,7 +139,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   noticeText: { flex: 1 },
-  leaveButton: { marginTop: "auto", backgroundColor: "transparent" },
+  actions: { flexDirection: "row", gap: spacing.xs },
+  stopButton: { flex: 1 },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,

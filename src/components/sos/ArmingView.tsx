@@ -12,6 +12,7 @@ import Animated, {
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useServerTime } from "@/hooks/useServerTime";
@@ -71,9 +72,9 @@ export function ArmingView({ startedAt }: { startedAt: number }): ReactNode {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <CountdownDisc seconds={seconds} />
-        <Text role="heading" variant="title" color={colors.white} isCentered>
+        <Title color={colors.white} isCentered>
           {t("sos.arming.title")}
-        </Text>
+        </Title>
         <Text color={colors.white} isCentered>
           {t("sos.notice")}
         </Text>

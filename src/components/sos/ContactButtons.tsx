@@ -1,15 +1,14 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { logError } from "@/lib/log";
 import { useServices } from "@/stores/runtime";
 import { useSetting } from "@/stores/session";
 import { spacing } from "@/theme";
-
-const MAX_ROW_FONT_SCALE = 1.3;
 
 interface ContactButtonsProps extends Pick<ComponentProps<typeof Button>, "variant" | "size"> {
   getSmsBody(): string | Promise<string>;
@@ -20,7 +19,7 @@ export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsPro
   const { t } = useTranslation();
   const { telephony } = useServices();
   const phone = useSetting("teamPhone");
-  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const isNarrow = useIsNarrow();
   const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
   if (phone === null) return null;
 
@@ -43,21 +42,23 @@ export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsPro
     });
   }
 
-  const sharedProps = { ...buttonProps, style: isRow && styles.half };
+  const sharedProps = { ...buttonProps, style: styles.button };
   return (
     <>
       {failure && <Banner tone="warning" icon="warning" isAlert {...failure} />}
-      <View style={[styles.buttons, isRow && styles.row]}>
+      <View style={styles.row}>
         <Button
           {...sharedProps}
           icon="call"
-          label={t("sos.contact.call")}
+          label={t(isNarrow ? "sos.contact.callShort" : "sos.contact.call")}
+          accessibilityLabel={t("sos.contact.call")}
           onPress={() => void callTeam(phone)}
         />
         <Button
           {...sharedProps}
           icon="chatbox"
-          label={t("sos.contact.sms")}
+          label={t(isNarrow ? "sos.contact.smsShort" : "sos.contact.sms")}
+          accessibilityLabel={t("sos.contact.sms")}
           onPress={() => void composeSms(phone)}
         />
       </View>
@@ -66,7 +67,6 @@ export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsPro
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.xs },
-  row: { flexDirection: "row" },
-  half: { flex: 1, paddingHorizontal: spacing.xs },
+  row: { flexDirection: "row", gap: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 
@@ -26,6 +27,14 @@ export async function refreshAccess(context: ObserverContext): Promise<DeviceAcc
   const access = { ...state, isLocationEnabled, isBatteryOptimized };
   if (!shallow(access, getAccess(context))) getAccessStore(context).setState({ access });
   return access;
+}
+
+/** Resolves once `getAccess` has a value. It never rejects: capture then tries without one. */
+export async function ensureAccessLoaded(context: ObserverContext): Promise<void> {
+  if (getAccess(context)) return;
+  await refreshAccess(context).catch((error: unknown) =>
+    logError("Reading the permissions", error),
+  );
 }
 
 /** Shows the system prompt for a permission, or the system settings if `prompt` is null. */

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Schemas } from "@/lib/api/types";
 
@@ -6,7 +6,7 @@ export type ObserverEvent = Schemas["ObserverEvent"];
 
 const common = { id: z.string(), syncWithinSec: z.number().min(0).default(0) };
 
-const eventSchema: z.ZodType<ObserverEvent> = z.discriminatedUnion("type", [
+const eventSchema: z.ZodType<ObserverEvent, z.ZodTypeDef, unknown> = z.discriminatedUnion("type", [
   z.object({
     ...common,
     type: z.literal("message"),

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AudioRecording, AudioStatus } from "@/lib/device/audio";
 import { logError, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
-import { getAccess } from "@/lib/permissions/access";
+import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { createSerialRunner } from "@/lib/serialRunner";
 import { hasElapsed } from "@/lib/tracking/throttle";
 
@@ -111,6 +111,7 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   }
 
   const reconcile = createSerialRunner(async () => {
+    await ensureAccessLoaded(context);
     if (open) checkRecorder(open);
     if (open && (open.alarmId !== getRunningAlarm(context)?.id || needsReplacement(open))) {
       await stopRecorder(open.recorder);

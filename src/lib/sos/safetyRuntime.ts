@@ -33,6 +33,7 @@ const ACCESS_REFRESH_INTERVAL_MS = 10_000;
 
 /** SOS, tracking and push for one observer. It runs outside React. */
 export interface SafetyRuntime extends Capture {
+  /** Also true while an ended alarm waits in memory, since closing the observer would lose it. */
   isAlarmRunning(): boolean;
   /** Does whatever is due. Background tasks await it. */
   processTick(): Promise<void>;
@@ -46,8 +47,12 @@ function getLocationDemand(context: ObserverContext): LocationDemand | null {
   return { purpose: "tracking", intervalMs: getTrackingState(context).session.intervalSec * 1000 };
 }
 
+function hasAlarmWork(context: ObserverContext): boolean {
+  return getRunningAlarm(context) !== null || !getUrgentQueue(context).isEmpty();
+}
+
 function getTickIntervalMs(context: ObserverContext): number | null {
-  if (getRunningAlarm(context) || !getUrgentQueue(context).isEmpty()) return ALARM_TICK_INTERVAL_MS;
+  if (hasAlarmWork(context)) return ALARM_TICK_INTERVAL_MS;
   const isLocating = isTrackingOn(context) || listOpenRequestIds(context).length > 0;
   return isLocating ? TRACKING_TICK_INTERVAL_MS : null;
 }
@@ -146,5 +151,5 @@ export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
   }
 
   requestTick();
-  return { ...capture, isAlarmRunning: () => getRunningAlarm(context) !== null, processTick, stop };
+  return { ...capture, isAlarmRunning: () => hasAlarmWork(context), processTick, stop };
 }

@@ -150,7 +150,11 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
     },
     registerView() {
       store.setState({ isViewMounted: true });
-      return () => store.setState({ isViewMounted: false });
+      return () => {
+        store.setState({ isViewMounted: false });
+        // A render error can remove the view at any time.
+        endSession();
+      };
     },
     handleReady(camera) {
       if (!session || session.camera) return;

@@ -4,7 +4,7 @@ import type { LocationMode, LocationUpdateOptions } from "@/lib/device/location"
 import { i18n } from "@/lib/i18n/i18n";
 import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
-import { getAccess } from "@/lib/permissions/access";
+import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { canLocate } from "@/lib/permissions/requirements";
 import { createSerialRunner } from "@/lib/serialRunner";
 
@@ -52,6 +52,7 @@ export function createLocationUpdates(
   }
 
   async function reconcile(): Promise<void> {
+    await ensureAccessLoaded(context);
     const demand = getDemand();
     const isForeground = lifecycle.isForeground();
     const access = getAccess(context);

@@ -14,7 +14,7 @@ export const permissions = {
   skip: "Skip for now",
   continue: "Continue",
   done: "Done",
-  failed: "That did not work. Allow it in your phone's settings.",
+  failed: "That did not work. Allow it in your phone’s settings.",
   banner: "Missing for SOS: {{names}}",
   requirements: {
     location: {

@@ -9,7 +9,7 @@ export const sos = {
     running: "Your alarm is on",
     open: "Open the alarm",
   },
-  notice: "This alarm goes to your organisation's security team, not to emergency services.",
+  notice: "This alarm goes to your organisation’s security team, not to emergency services.",
   arming: { title: "Starting the alarm", cancel: "Cancel alarm" },
   title: {
     active: "Alarm active – the security team will call you",
@@ -18,7 +18,8 @@ export const sos = {
   bar: { active: "Alarm active", undelivered: "Alarm not delivered yet" },
   elapsed: "Alarm running for {{time}}",
   recordingBadge: "REC",
-  leave: "Use the app, keep the alarm on",
+  hide: "Hide",
+  hideLabel: "Hide this screen and keep the alarm on",
   delivery: {
     received: "The team has your alarm",
     receivedAt: "Received at {{time}}",
@@ -55,7 +56,7 @@ export const sos = {
     noPermission: "Microphone off – no sound is recorded",
     noCamera: "Camera off – no video is recorded",
     storageFull: "Phone storage is full – recording is off",
-    storageFullDetail: "Your alarm and location do not need it. Keep the app open.",
+    storageFullDetail: "The alarm still works. Keep the app open.",
   },
   uploads: {
     none: "No recordings sent yet",
@@ -71,12 +72,14 @@ export const sos = {
   contact: {
     call: "Call the team",
     sms: "Send SMS",
+    callShort: "Call",
+    smsShort: "SMS",
     callFailed: "This phone could not call {{phone}}",
     callFailedDetail: "Call that number from another phone.",
     smsFailed: "This phone could not write to {{phone}}",
     smsFailedDetail: "Send this from another phone: {{body}}",
     title: "In danger?",
-    message: "You can reach the security team without signing in.",
+    message: "Reach the security team without signing in.",
     runningTitle: "Your alarm is still on",
     runningMessage: "The team gets no updates until you sign in. Call or send an SMS.",
   },

@@ -18,7 +18,8 @@ export const sos = {
   bar: { active: "Alarma activa", undelivered: "Alarma sin entregar" },
   elapsed: "Alarma en curso desde hace {{time}}",
   recordingBadge: "REC",
-  leave: "Usar la app con la alarma activa",
+  hide: "Ocultar",
+  hideLabel: "Ocultar esta pantalla y mantener la alarma",
   delivery: {
     received: "El equipo tiene tu alarma",
     receivedAt: "Recibida: {{time}}",
@@ -55,7 +56,7 @@ export const sos = {
     noPermission: "Micrófono desactivado – no se graba sonido",
     noCamera: "Cámara desactivada – no se graba vídeo",
     storageFull: "Almacenamiento lleno – no se graba nada",
-    storageFullDetail: "La alarma y la ubicación no lo necesitan. Deja la app abierta.",
+    storageFullDetail: "La alarma sigue funcionando. Deja la app abierta.",
   },
   uploads: {
     none: "Aún no se han enviado grabaciones",
@@ -71,6 +72,8 @@ export const sos = {
   contact: {
     call: "Llamar al equipo",
     sms: "Enviar SMS",
+    callShort: "Llamar",
+    smsShort: "SMS",
     callFailed: "Este teléfono no pudo llamar al {{phone}}",
     callFailedDetail: "Llama a ese número desde otro teléfono.",
     smsFailed: "Este teléfono no pudo escribir al {{phone}}",

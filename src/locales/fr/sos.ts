@@ -18,7 +18,8 @@ export const sos = {
   bar: { active: "Alarme active", undelivered: "Alarme non reçue" },
   elapsed: "Alarme en cours depuis {{time}}",
   recordingBadge: "REC",
-  leave: "Utiliser l’appli, garder l’alarme",
+  hide: "Masquer",
+  hideLabel: "Masquer cet écran et garder l’alarme",
   delivery: {
     received: "L’équipe a reçu votre alarme",
     receivedAt: "Reçue à {{time}}",
@@ -56,7 +57,7 @@ export const sos = {
     noPermission: "Micro coupé – aucun son n’est enregistré",
     noCamera: "Caméra coupée – aucune vidéo n’est enregistrée",
     storageFull: "Stockage plein – rien n’est enregistré",
-    storageFullDetail: "L’alarme et la position n’en ont pas besoin. Gardez l’appli ouverte.",
+    storageFullDetail: "L’alarme fonctionne quand même. Gardez l’appli ouverte.",
   },
   uploads: {
     none: "Aucun enregistrement envoyé",
@@ -72,6 +73,8 @@ export const sos = {
   contact: {
     call: "Appeler l’équipe",
     sms: "Envoyer un SMS",
+    callShort: "Appeler",
+    smsShort: "SMS",
     callFailed: "Ce téléphone n’a pas pu appeler le {{phone}}",
     callFailedDetail: "Appelez ce numéro depuis un autre téléphone.",
     smsFailed: "Ce téléphone n’a pas pu écrire au {{phone}}",
