@@ -19,6 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: "browser", testDir: "tests/browser" },
+    { name: "benchmark", testDir: "tests/benchmarks" },
     {
       name: "screenshots",
       testDir: "tests/screenshots",
