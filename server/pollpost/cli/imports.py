@@ -74,8 +74,9 @@ def import_observers(
 ) -> None:
     """Create and update accounts. Existing passwords are kept.
 
-    Columns: full_name, phone, station_number, municipality. Optional: region, email,
-    observer_code, package_code, shift_role, shift_start, shift_end, partner_code.
+    Columns: full_name, phone, station_number, municipality.
+    Optional: region, email, observer_code, package_code, partner_code,
+    shift_start, shift_end, shift_role.
     """
     save_credentials = partial(write_credentials, credentials_output)
     summary = _run_import(

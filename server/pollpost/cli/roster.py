@@ -17,6 +17,7 @@ from pollpost.cli.audience import (
 from pollpost.cli.credentials import CredentialsOutputOption, print_credentials, write_credentials
 from pollpost.cli.progress import show_progress
 from pollpost.cli.runner import run_command
+from pollpost.csv_output import write_csv_file
 from pollpost.events.audience import Audience
 from pollpost.resources import Resources
 from pollpost.roster import accounts, listing, readiness
@@ -163,9 +164,7 @@ def _write_csv(
     async def write_file(resources: Resources) -> None:
         async with resources.create_session() as session:
             observer_ids = await listing.list_observer_ids(session, audience)
-        with output.open("w", encoding="utf-8", newline="") as file:
-            async for chunk in export_csv(resources, observer_ids):
-                file.write(chunk)
+        await write_csv_file(export_csv(resources, observer_ids), output)
 
     run_command(write_file)
     typer.echo(f"Wrote {output}.")

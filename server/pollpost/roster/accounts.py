@@ -26,7 +26,7 @@ from pollpost.roster.phones import get_phone_region, normalize_phone
 from pollpost.roster.queries import get_observer_by_code, lock_roster, match_any
 from pollpost.roster.shifts import move_shifts
 from pollpost.roster.staff_schemas import Credentials, ObserverCreate, StationReference
-from pollpost.roster.stations import load_station_index
+from pollpost.roster.stations import load_municipality_index
 
 
 async def create_observer(resources: Resources, request: ObserverCreate) -> Credentials:
@@ -38,9 +38,8 @@ async def create_observer(resources: Resources, request: ObserverCreate) -> Cred
     async with resources.create_session() as session:
         await lock_roster(session)
         await _refuse_existing_observer(session, request, phone)
-        used_codes = set(await session.scalars(select(Observer.observer_code)))
         observer = build_observer(
-            request.observer_code or generate_observer_code(used_codes),
+            request.observer_code or await _generate_unused_code(session),
             await _get_station_id(session, request.station),
             package_code=None,
         )
@@ -131,8 +130,16 @@ async def reissue_credentials(
     return credentials
 
 
+async def _generate_unused_code(session: AsyncSession) -> str:
+    tried_codes: set[str] = set()
+    while True:
+        code = generate_observer_code(tried_codes)
+        if not await session.scalar(select(Observer.id).where(Observer.observer_code == code)):
+            return code
+
+
 async def _get_station_id(session: AsyncSession, station: StationReference) -> UUID:
-    index = await load_station_index(session)
+    index = await load_municipality_index(session, station.municipality)
     return index.get_station(station.region, station.municipality, station.number).id
 
 

@@ -78,6 +78,14 @@ async def load_station_index(session: AsyncSession) -> StationIndex:
     return StationIndex((await session.scalars(select(Station))).all())
 
 
+async def load_municipality_index(session: AsyncSession, municipality: str) -> StationIndex:
+    """For one lookup, where loading every station would stall the API process."""
+    names = await session.scalars(select(Station.municipality).distinct())
+    spellings = [name for name in names if normalize_name(name) == normalize_name(municipality)]
+    stations = await session.scalars(select(Station).where(Station.municipality.in_(spellings)))
+    return StationIndex(stations.all())
+
+
 def _filter_by_region(stations: list[Station], region: str | None) -> list[Station]:
     if region is None:
         return stations
