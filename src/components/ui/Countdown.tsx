@@ -1,6 +1,8 @@
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useServerTime } from "@/hooks/useServerTime";
 import { splitDuration } from "@/lib/i18n/durations";
 import { colors, textVariants } from "@/theme";
@@ -18,15 +20,16 @@ interface CountdownProps {
 export function Countdown({ label, endTime, color = colors.primary }: CountdownProps): ReactNode {
   const { t } = useTranslation();
   const parts = splitDuration(endTime - useServerTime());
+  const isNarrow = useIsNarrow();
   return (
-    <Text role="timer" variant="figure" color={color}>
-      <Text variant="label" weight="regular" isMuted style={INHERITED_LINE_HEIGHT}>
+    <Text role="timer" variant="figure" color={color} style={isNarrow && styles.narrowFigure}>
+      <Text variant="label" weight="regular" isMuted style={styles.nestedText}>
         {`${label} `}
       </Text>
       {parts.map(({ unit, value }) => (
         <Fragment key={unit}>
           {value}
-          <Text weight="semibold" color={color} style={INHERITED_LINE_HEIGHT}>
+          <Text weight="semibold" color={color} style={styles.nestedText}>
             {`\u00A0${t(`common.units.${unit}`)} `}
           </Text>
         </Fragment>
@@ -35,5 +38,8 @@ export function Countdown({ label, endTime, color = colors.primary }: CountdownP
   );
 }
 
-/** On a phone, the line height of nested text would otherwise clip the large figures. */
-const INHERITED_LINE_HEIGHT = { lineHeight: textVariants.figure.lineHeight };
+const styles = StyleSheet.create({
+  narrowFigure: { fontSize: 26 },
+  // On a phone, the smaller line height of nested text would clip the large figures.
+  nestedText: { lineHeight: textVariants.figure.lineHeight },
+});

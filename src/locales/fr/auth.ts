@@ -33,8 +33,8 @@ export const auth = {
       message: "Réessayez dans un instant. Si cela continue, prévenez votre coordinateur.",
     },
     alarmRunning: {
-      title: "L’alerte d’un autre observateur est en cours",
-      message: "Lui seul peut se connecter sur ce téléphone jusqu’à la fin de l’alerte.",
+      title: "L’alarme d’un autre observateur est en cours",
+      message: "Lui seul peut se connecter sur ce téléphone jusqu’à la fin de l’alarme.",
     },
   },
   session: {

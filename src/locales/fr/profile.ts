@@ -24,7 +24,7 @@ export const profile = {
   blocked: {
     title: "Déconnexion bloquée",
     message: "Terminez d’abord ceci, pour ne rien perdre.",
-    alarm: "Votre alerte est en cours",
+    alarm: "Votre alarme est en cours",
     alarmAdvice: "Arrêtez-la une fois en sécurité",
     drafts_one: "{{count}} brouillon",
     drafts_other: "{{count}} brouillons",
@@ -47,7 +47,7 @@ export const profile = {
     photos_other: "{{count}} photos",
     training: "Votre progression en formation",
     messages: "Vos accusés de lecture",
-    package: "La confirmation de votre colis",
+    package: "La confirmation de votre kit",
     safety: "Données pour l’équipe de sécurité",
   },
 } as const;
