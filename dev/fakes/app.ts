@@ -1,6 +1,5 @@
 import type { SqlJsStatic } from "sql.js";
 
-import type { HapticFeedback } from "@/lib/device/haptics";
 import type { Fetch } from "@/lib/device/network";
 import type { DeviceServices } from "@/lib/device/services";
 
@@ -46,7 +45,6 @@ export interface FakeApp {
   camera: FakeCamera;
   player: FakePlayer;
   push: FakePush;
-  playedHaptics: HapticFeedback[];
   /** Wakes the app as the periodic background task does. */
   runBackgroundTask(work: () => Promise<void>): Promise<void>;
   flushDatabases(): void;
@@ -82,7 +80,6 @@ export function createFakeApp(
     if (process.platform === "ios") audio.finish();
   });
   const push = createFakePush(process, scheduler);
-  const playedHaptics: HapticFeedback[] = [];
 
   const services: DeviceServices = {
     ...createFakeHttp(process, network, disk.files),
@@ -109,7 +106,7 @@ export function createFakeApp(
     openSocket: createFakeOpenSocket(process, host.createWebSocket),
     permissions: createFakePermissions(process),
     platform: process.platform,
-    playHaptic: (feedback) => playedHaptics.push(feedback),
+    playHaptic: () => {},
     power: createFakePower(process),
     push: push.service,
     secureStorage: createFakeSecureStorage(process, disk.secureStorage),
@@ -124,7 +121,6 @@ export function createFakeApp(
     camera,
     player,
     push,
-    playedHaptics,
     runBackgroundTask: scheduler.runBackgroundTask,
     flushDatabases: databases.flush,
   };

@@ -40,26 +40,25 @@ export function createFakeProcess(hardware: Hardware): FakeProcess {
     return () => killListeners.delete(listener);
   }
 
+  /** A native timer, such as the recorder's, fires in the background and ends with the process. */
+  function createNativeTimer(kind: "setTimeout" | "setInterval"): DeviceClock["setTimeout"] {
+    return (callback, delayMs) => {
+      if (!isAlive) return () => {};
+      const cancel = hardware.clock[kind](callback, delayMs);
+      const unsubscribe = onKill(cancel);
+      return () => {
+        cancel();
+        unsubscribe();
+      };
+    };
+  }
+
   return {
     ...hardware,
-    // Native timers, such as the recorder's: they fire in the background, and end with the process.
     clock: {
       ...hardware.clock,
-      setTimeout(callback, delayMs) {
-        if (!isAlive) return () => {};
-        const cancel = hardware.clock.setTimeout(() => {
-          unsubscribe();
-          callback();
-        }, delayMs);
-        const unsubscribe = onKill(cancel);
-        return () => [cancel, unsubscribe].forEach((cleanUp) => cleanUp());
-      },
-      setInterval(callback, intervalMs) {
-        if (!isAlive) return () => {};
-        const cancel = hardware.clock.setInterval(callback, intervalMs);
-        const unsubscribe = onKill(cancel);
-        return () => [cancel, unsubscribe].forEach((cleanUp) => cleanUp());
-      },
+      setTimeout: createNativeTimer("setTimeout"),
+      setInterval: createNativeTimer("setInterval"),
     },
     isAlive: () => isAlive,
     onKill,

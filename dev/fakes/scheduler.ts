@@ -28,6 +28,7 @@ export function createFakeScheduler(
 
   function canFireTimers(): boolean {
     const state = process.state.getState();
+    if (!process.isAlive()) return false;
     if (isForeground(state) || taskCount > 0) return true;
     return (
       process.platform === "ios" && (isRecordingAudio() || state.locationTask?.mode === "full")
@@ -64,10 +65,8 @@ export function createFakeScheduler(
     taskCount -= 1;
   }
 
-  process.watch(
-    isForeground,
-    () => void process.call(() => Promise.resolve().then(fireOverdueTimers)),
-  );
+  // Deferred, so that the app's lifecycle listeners run before its overdue timers.
+  process.watch(isForeground, () => void Promise.resolve().then(fireOverdueTimers));
 
   return {
     clock: {

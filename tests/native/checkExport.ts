@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if one holds development code or Android is too large.
+// Exports both phone bundles. Fails if one holds development code, or if Android is too large.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
