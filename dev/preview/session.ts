@@ -6,11 +6,11 @@ import type { Credentials } from "@/lib/session/account";
 import { type AppRuntime, getAppRuntime } from "@/lib/sync/appRuntime";
 
 import { createFakePhone, type FakePhone } from "../fakePhone";
-import type { FakeCamera } from "../fakes/camera";
-import type { PhoneState } from "../fakes/state";
 import { erasePersistentMaps, loadPersistentMap, waitForPendingWrites } from "./persistence";
 import { drawRecordPhoto } from "./recordSheet";
 import { createPreviewViews } from "./views";
+import type { FakeCamera } from "../fakes/camera";
+import type { PhoneState } from "../fakes/state";
 
 /** What the control panel and the browser tests drive. */
 export interface PreviewSession {

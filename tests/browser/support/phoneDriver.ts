@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import type { PermissionState } from "@/lib/device/permissions";
+import type { PushPayload } from "@/lib/device/push";
 import type { Fault } from "@dev/fakes/network";
 import type { PhoneConditions, PhoneState } from "@dev/fakes/state";
 import logins from "@dev/logins.json";
-import type { PermissionState } from "@/lib/device/permissions";
-import type { PushPayload } from "@/lib/device/push";
 
 import { display } from "./display";
 
