@@ -3,7 +3,12 @@ export function logError(operation: string, error: unknown): void {
   console.error(`${operation} failed`, error);
 }
 
+/** Awaits work whose failure must not stop the caller, and logs that failure. */
+export async function logFailure(operation: string, work: Promise<unknown>): Promise<void> {
+  await work.catch((error: unknown) => logError(operation, error));
+}
+
 /** Starts work that no caller awaits, and logs its failure. */
 export function runDetached(operation: string, work: Promise<unknown>): void {
-  work.catch((error: unknown) => logError(operation, error));
+  void logFailure(operation, work);
 }

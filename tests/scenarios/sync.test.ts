@@ -44,3 +44,22 @@ test("a connected network that reaches no server counts as offline", async () =>
 
   expect(scenario.runtime.connectivity.getState().isOnline).toBe(false);
 });
+
+test("a response that waited while the app was suspended does not set the clock", async () => {
+  const scenario = await startScenario();
+  const { phone } = scenario;
+  await scenario.signIn();
+  let deliverResponse;
+  const delivery = new Promise((resolve) => (deliverResponse = resolve));
+  phone.network.intercept((_request, forward) =>
+    forward().then((response) => delivery.then(() => response)),
+  );
+  const sync = scenario.observer.sync();
+  phone.lock();
+  await phone.advance(2 * 60 * 60 * 1000);
+
+  deliverResponse();
+  await sync;
+
+  expect(scenario.observer.serverClock.getTime()).toBe(scenario.getTime());
+});

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { Platform } from "react-native";
 
@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 // After the scenario has killed the phone, as a real kill leaves the app no time to unmount.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 export async function startApp(
   options: Omit<ScenarioOptions, "platform"> = {},

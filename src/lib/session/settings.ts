@@ -14,7 +14,6 @@ export interface SettingValues {
   /** Null follows the phone's language. */
   language: string | null;
   hasSeenPermissions: boolean;
-  tokenIssuedAt: number;
 }
 
 const DEFAULT_VALUES: SettingValues = {
@@ -23,7 +22,6 @@ const DEFAULT_VALUES: SettingValues = {
   teamPhone: null,
   language: null,
   hasSeenPermissions: false,
-  tokenIssuedAt: 0,
 };
 
 export interface Settings {

@@ -2,19 +2,25 @@ import { createApi } from "@/lib/api/client";
 import { ApiError, isRequestError } from "@/lib/api/errors";
 import { readData } from "@/lib/api/responses";
 import type { DeviceServices } from "@/lib/device/services";
+import { logFailure } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
-
-import type { Settings } from "./settings";
 
 const TOKEN_KEY = "sessionToken";
 const SIGNED_OUT_TOKEN_KEY = "signedOutToken";
 const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
+/** One item, so that no failed write can pair a token with another observer's data. */
+interface StoredToken {
+  observerId: string;
+  token: string;
+  issuedAt: number;
+}
+
 export interface Tokens {
   /** Rejects while secure storage is unreadable, which says nothing about the session. */
-  read(): Promise<string | null>;
-  isCurrent(token: string | null): boolean;
-  write(token: string): Promise<void>;
+  read(observerId: string): Promise<string | null>;
+  /** If storage refuses the token, it still works until the app restarts. */
+  write(observerId: string, token: string): Promise<void>;
   delete(): Promise<void>;
   refreshIfDue(context: ObserverContext): Promise<void>;
   /** Deletes the token, and keeps a copy until the server has ended its session. */
@@ -23,41 +29,44 @@ export interface Tokens {
   revokeRetired(): Promise<void>;
 }
 
-export function createTokens(services: DeviceServices, settings: Settings): Tokens {
+export function createTokens(services: DeviceServices): Tokens {
   const { secureStorage, clock } = services;
-  let cachedToken: string | null | undefined;
+  let cached: StoredToken | null | undefined;
 
-  async function read(): Promise<string | null> {
-    if (cachedToken === undefined) cachedToken = await secureStorage.getItem(TOKEN_KEY);
-    return cachedToken;
+  async function load(): Promise<StoredToken | null> {
+    if (cached !== undefined) return cached;
+    const stored = JSON.parse((await secureStorage.getItem(TOKEN_KEY)) ?? "null");
+    // A write or a deletion during the read is newer.
+    if (cached === undefined) cached = stored;
+    return cached ?? null;
   }
 
-  async function write(token: string): Promise<void> {
-    await secureStorage.setItem(TOKEN_KEY, token);
-    cachedToken = token;
-    await settings.update({ tokenIssuedAt: clock.getTime() });
+  async function write(observerId: string, token: string): Promise<void> {
+    cached = { observerId, token, issuedAt: clock.getTime() };
+    await logFailure("Storing the token", secureStorage.setItem(TOKEN_KEY, JSON.stringify(cached)));
   }
 
   async function deleteToken(): Promise<void> {
-    cachedToken = null;
+    cached = null;
     await secureStorage.removeItem(TOKEN_KEY);
   }
 
   return {
-    read,
-    isCurrent: (token) => token === cachedToken,
+    async read(observerId) {
+      const stored = await load();
+      return stored?.observerId === observerId ? stored.token : null;
+    },
     write,
     delete: deleteToken,
-    async refreshIfDue(context) {
-      const ageMs = Math.abs(clock.getTime() - settings.store.getState().tokenIssuedAt);
-      if (ageMs < REFRESH_INTERVAL_MS) return;
-      const { token } = await readData(context.api.client.POST("/auth/refresh"));
-      if (context.authorization.getState().isAuthorized) await write(token);
+    async refreshIfDue({ observerId, api, authorization }) {
+      if (!cached || Math.abs(clock.getTime() - cached.issuedAt) < REFRESH_INTERVAL_MS) return;
+      const { token } = await readData(api.client.POST("/auth/refresh"));
+      if (authorization.getState().isAuthorized) await write(observerId, token);
     },
     async retire() {
-      const token = await read();
-      if (token) await secureStorage.setItem(SIGNED_OUT_TOKEN_KEY, token);
+      const stored = await load();
       await deleteToken();
+      if (stored) await secureStorage.setItem(SIGNED_OUT_TOKEN_KEY, stored.token);
     },
     async revokeRetired() {
       const token = await secureStorage.getItem(SIGNED_OUT_TOKEN_KEY);

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Api } from "@/lib/api/client";
 import { createServerClock } from "@/lib/clock/serverClock";
 import type { DeviceServices } from "@/lib/device/services";
+import { logFailure } from "@/lib/log";
 import { createChanges } from "@/lib/observer/changes";
 import type { ObserverContext } from "@/lib/observer/context";
 import { createOutbox } from "@/lib/outbox/outbox";
@@ -73,7 +74,7 @@ export async function openObserverRuntime(options: ObserverOptions): Promise<Obs
   async function close(): Promise<void> {
     for (const stop of stopFunctions) stop?.();
     outbox.pause();
-    await safety.stop();
+    await logFailure("Stopping SOS and tracking", safety.stop());
     context.authorization.setState({ isAuthorized: false });
   }
 

@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { createApi } from "@/lib/api/client";
 import type { ApiError } from "@/lib/api/errors";
 import type { DeviceServices } from "@/lib/device/services";
-import { logError, runDetached } from "@/lib/log";
+import { logError, logFailure, runDetached } from "@/lib/log";
 import { type AccountFailure, type Credentials, requestLogin } from "@/lib/session/account";
-import type { Settings } from "@/lib/session/settings";
+import type { Settings, SettingValues } from "@/lib/session/settings";
 import { createTokens } from "@/lib/session/tokens";
 
 import { type ObserverRuntime, openObserverRuntime } from "./observerRuntime";
@@ -35,18 +35,14 @@ export function createSessionManager(
   onReachability: (isReachable: boolean) => void,
 ): SessionManager {
   const store = createStore<Session>(() => ({ status: "loading", observer: null }));
-  const tokens = createTokens(services, settings);
+  const tokens = createTokens(services);
 
   async function openObserver(observerId: string, isAuthorized: boolean): Promise<void> {
-    // A closed observer's late request must never carry the next observer's token.
-    const isOpen = (): boolean => settings.store.getState().observerId === observerId;
     const api = createApi({
       services,
-      getToken: async () => (isOpen() ? tokens.read() : null),
-      onUnauthorized(error, token) {
-        if (!isOpen() || !tokens.isCurrent(token)) return;
-        runDetached("Ending the session", endSession(error));
-      },
+      getToken: () => tokens.read(observerId),
+      onUnauthorized: (error, token) =>
+        runDetached("Ending the session", endSession(observerId, token, error)),
       onReachability,
     });
     const options = { observerId, isAuthorized, services, settings, tokens, api };
@@ -54,18 +50,30 @@ export function createSessionManager(
     store.setState({ status: isAuthorized ? "signedIn" : "expired", observer });
   }
 
-  async function closeObserver(status: "signedOut" | "disabled"): Promise<void> {
-    const { observer } = store.getState();
-    store.setState({ status, observer: null });
-    await observer?.close();
-    await settings.update({ observerId: null });
+  /** Full storage must not keep anyone from signing in or out; memory holds the values. */
+  function updateSettings(values: Partial<SettingValues>): Promise<void> {
+    return logFailure("Storing the settings", settings.update(values));
   }
 
-  async function endSession(error: ApiError): Promise<void> {
+  async function closeObserver(
+    observer: ObserverRuntime,
+    status: "signedOut" | "disabled",
+  ): Promise<void> {
+    store.setState({ status, observer: null });
+    await Promise.all([observer.close(), updateSettings({ observerId: null })]);
+  }
+
+  async function endSession(
+    observerId: string,
+    refusedToken: string | null,
+    error: ApiError,
+  ): Promise<void> {
+    const currentToken = await tokens.read(observerId);
     const { observer } = store.getState();
-    if (!observer) return;
+    // A late response to an earlier session says nothing about this one.
+    if (observer?.observerId !== observerId || refusedToken !== currentToken) return;
     runDetached("Deleting the refused token", tokens.delete());
-    if (error.code === "disabled") return closeObserver("disabled");
+    if (error.code === "disabled") return closeObserver(observer, "disabled");
     observer.authorization.setState({ isAuthorized: false });
     store.setState({ status: "expired", observer });
   }
@@ -82,7 +90,7 @@ export function createSessionManager(
       store.setState({ status: "signedOut", observer: null });
       return;
     }
-    const isAuthorized = await tokens.read().then(Boolean, (error: unknown) => {
+    const isAuthorized = await tokens.read(observerId).then(Boolean, (error: unknown) => {
       logError("Reading the token", error);
       return true;
     });
@@ -96,15 +104,15 @@ export function createSessionManager(
     const { id: observerId, observerCode } = response.observer;
     const { observer } = store.getState();
     if (observer?.observerId === observerId) {
-      await tokens.write(response.token);
+      await tokens.write(observerId, response.token);
       observer.authorization.setState({ isAuthorized: true });
       store.setState({ status: "signedIn", observer });
       return null;
     }
     if (observer?.safety.isAlarmRunning()) return "alarmRunning";
-    if (observer) await closeObserver("signedOut");
-    await tokens.write(response.token);
-    await settings.update({ observerId, observerCode });
+    if (observer) await closeObserver(observer, "signedOut");
+    await tokens.write(observerId, response.token);
+    await updateSettings({ observerId, observerCode });
     await openObserver(observerId, true);
     revokeRetiredToken();
     return null;
@@ -113,9 +121,11 @@ export function createSessionManager(
   async function signOut(): Promise<boolean> {
     const { observer } = store.getState();
     if (!observer || getSignOutBlockers(observer).isBlocked) return false;
-    await closeObserver("signedOut");
-    await settings.update({ observerCode: null });
-    await tokens.retire();
+    await Promise.all([
+      closeObserver(observer, "signedOut"),
+      updateSettings({ observerCode: null }),
+      logFailure("Retiring the token", tokens.retire()),
+    ]);
     revokeRetiredToken();
     clearCaches(observer);
     return true;
