@@ -108,7 +108,36 @@ describe("the form's window", () => {
   });
 });
 
+test("answers given in a second copy of a form survive going back to the first", async () => {
+  const app = await openHome({ time: "11:49:58" });
+  await app.press("Start report");
+  await app.navigate("/profile");
+  await app.advanceTo("11:50");
+  const [reminder] = app.phone.state.getState().shownNotifications;
+  await app.run(() => app.phone.tapNotification(reminder.id));
+  await app.type(VOTED_LABEL, "412");
+
+  await app.press("Back");
+  await app.press("Back");
+
+  expect(await screen.findByLabelText(VOTED_LABEL)).toHaveDisplayValue("412");
+});
+
 describe("faults", () => {
+  test("a form waits for the station's download, and opens after Retry", async () => {
+    const app = await startApp();
+    await publishForm(app);
+    const removeFault = app.phone.network.injectFault("GET /me", "loseRequest", Infinity);
+    await app.openSignedIn();
+    await app.press("Start report");
+    expect(screen.queryByLabelText(VOTED_LABEL)).toBeNull();
+    removeFault();
+
+    await app.press("Retry");
+
+    expect(await screen.findByLabelText(VOTED_LABEL)).toBeOnTheScreen();
+  });
+
   test('R15: with storage full, the form says "Not saved" and keeps the text', async () => {
     const app = await openHome();
     await app.press("Start report");

@@ -3,11 +3,13 @@ import {
   fillTurnout,
   findText,
   pressButton,
+  seedElectionDay,
+  COUNT_TIME,
   TURNOUT_TITLE,
   VOTED_LABEL,
 } from "./support/reportActions";
 
-test.beforeEach(({ server }) => server.seed());
+test.beforeEach(({ server }) => seedElectionDay(server));
 
 test("a report filled offline survives a reload, and arrives with both photos", async ({
   page,
@@ -52,7 +54,7 @@ test("Send scrolls to the first error", async ({ page, phone }) => {
 });
 
 test("Next moves down a number table", async ({ page, phone, server }) => {
-  await server.setClock(Date.now() + 6 * 3_600_000);
+  await server.setClock(COUNT_TIME);
   await phone.signIn();
   await phone.launch("/reports");
   await pressButton(page, "Count and official record");

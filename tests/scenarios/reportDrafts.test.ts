@@ -48,7 +48,7 @@ describe("autosave", () => {
   test("R1: after a kill between a photo's file and its row, rows and files match", async () => {
     const scenario = await startWithForm();
     await addPhotos(scenario, fillForm(scenario), 1);
-    await storePhotoFile(scenario.observer, (await capturePhoto(scenario)).uri);
+    await storePhotoFile(scenario.observer, await capturePhoto(scenario));
 
     await scenario.launch();
 
@@ -90,6 +90,25 @@ describe("with storage full", () => {
     expect(listStates(scenario)).toEqual(["draft"]);
   });
 
+  test("a photo whose row was refused is sent once there is space", async () => {
+    const scenario = await startWithForm();
+    const editor = fillForm(scenario);
+    const { files } = scenario.observer.services;
+    const { moveToDocuments } = files;
+    jest.spyOn(files, "moveToDocuments").mockImplementation(async (uri, path) => {
+      await moveToDocuments(uri, path);
+      scenario.phone.set({ isStorageFull: true });
+    });
+    await addPhotos(scenario, editor, 1);
+    expect(scenario.takeLoggedErrors()).toEqual([expect.stringContaining("Saving the draft")]);
+    scenario.phone.set({ isStorageFull: false });
+
+    editor.submit();
+    await scenario.phone.waitForIdle();
+
+    expect(await scenario.server.listMedia()).toHaveLength(1);
+  });
+
   test("a photo is refused, and the draft does not name it", async () => {
     const scenario = await startWithForm();
     const editor = fillForm(scenario);
@@ -119,6 +138,21 @@ describe("photos", () => {
     await addPhotos(scenario, openEditor(scenario), 1);
 
     expect(scenario.phone.app.camera.compressedSizes).toEqual([expectedSize]);
+  });
+
+  test("a photo whose file could not be moved is added at the next try", async () => {
+    const scenario = await startWithForm();
+    const { services } = scenario.observer;
+    const editor = openEditor(scenario);
+    const photo = await capturePhoto(scenario);
+    const compressImage = jest.spyOn(services, "compressImage");
+    jest.spyOn(services.files, "moveToDocuments").mockRejectedValueOnce(new Error("ENOSPC"));
+    await editor.addPhoto("sheet", photo);
+    expect(scenario.takeLoggedErrors()).toEqual([expect.stringContaining("Storing a photo")]);
+
+    expect(await editor.addPhoto("sheet", photo)).toBe("added");
+    // On a phone, the first compression has deleted the camera's file.
+    expect(compressImage).toHaveBeenCalledTimes(1);
   });
 
   test("removing a photo deletes its file", async () => {
@@ -187,6 +221,15 @@ describe("the form's window", () => {
     editor.setAnswer("voted", "999");
 
     expect(getStoredAnswers(scenario).voted).toBe("412");
+  });
+
+  test("a draft with an error is missed as soon as its form closes", async () => {
+    const scenario = await startWithForm({ time: "11:59" });
+    fillForm(scenario, { voted: "412" });
+
+    await scenario.advanceTo("12:00");
+
+    expect(listStates(scenario)).toEqual(["missed"]);
   });
 
   test("a form that was never started has no grace period", async () => {

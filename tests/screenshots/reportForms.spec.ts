@@ -4,6 +4,9 @@ import {
   fillTurnout,
   findText,
   pressButton,
+  seedElectionDay,
+  COUNT_TIME,
+  SEED_TIME,
   QUEUE_LABEL,
   takePhoto,
   TURNOUT_TITLE,
@@ -25,7 +28,7 @@ const COUNT_FIGURES = {
 };
 
 test.beforeEach(async ({ phone, server }) => {
-  await server.seed();
+  await seedElectionDay(server);
   await phone.signIn();
   await phone.launch("/reports");
 });
@@ -60,12 +63,13 @@ test("the count", async ({ page, phone, server, capture }) => {
   await pressButton(page, COUNT_TITLE);
   await capture("report-upcoming");
 
-  await server.setClock(Date.now() + 6 * 3_600_000);
+  await server.setClock(COUNT_TIME);
   await phone.sync();
   await chooseOption(page, "Could you see every ballot", t("reports.yes"));
   await typeAnswer(page, "Invalid ballots", "1.5");
   await capture("report-table-error");
-  for (const [label, figure] of Object.entries(COUNT_FIGURES)) await typeAnswer(page, label, figure);
+  for (const [label, figure] of Object.entries(COUNT_FIGURES))
+    await typeAnswer(page, label, figure);
   await findText(page, "Civic Alliance + ").scrollIntoViewIfNeeded();
   await capture("report-sum-mismatch");
 
@@ -107,8 +111,8 @@ test("a field of an unknown kind", async ({ page, phone, capture }) => {
     id: "layout",
     version: 1,
     title: "Layout of the station",
-    opensAt: new Date(Date.now() - 60_000),
-    closesAt: new Date(Date.now() + 3_600_000),
+    opensAt: new Date(SEED_TIME),
+    closesAt: new Date(COUNT_TIME),
     isRepeatable: false,
     isWithdrawn: false,
     fields: [{ id: "plan", label: "Draw the room", kind: "sketch", required: true }],

@@ -62,6 +62,8 @@ interface AnswerListProps {
   definition: FormDefinition;
   answers: Answers;
   uploadedPhotoIds?: string[];
+  /** Marks the answers that keep a draft from being sent. */
+  areErrorsShown?: boolean;
 }
 
 /** A report's questions with their answers, for reading. */
@@ -69,6 +71,7 @@ export function AnswerList({
   definition,
   answers,
   uploadedPhotoIds = [],
+  areErrorsShown = false,
 }: AnswerListProps): ReactNode {
   const { t } = useTranslation();
   const { errors, visibleIds, sumMismatches } = evaluateAnswers(definition, answers);
@@ -77,10 +80,15 @@ export function AnswerList({
     const answer = getAnswer(answers, field.id);
     const text = formatAnswer(t, answer);
     const hasPhotos = field.kind === "photo" && text !== "";
-    const hasError = errors.has(field.id);
+    const hasError = areErrorsShown && errors.has(field.id);
+    const isInline = field.kind === "number" || field.kind === "bool";
     return (
-      <View key={field.id} accessible={!hasPhotos} style={styles.row}>
-        <Text variant="caption" isMuted>
+      <View
+        key={field.id}
+        accessible={!hasPhotos}
+        style={[styles.row, isInline && styles.inlineRow]}
+      >
+        <Text variant="label" weight="regular" isMuted style={isInline && styles.inlineLabel}>
           {field.label}
         </Text>
         {hasPhotos ? (
@@ -91,6 +99,7 @@ export function AnswerList({
             <Text
               weight={text ? "semibold" : "regular"}
               isMuted={!text}
+              isTabular={field.kind === "number"}
               color={hasError ? colors.danger : undefined}
               style={styles.answerText}
             >
@@ -123,8 +132,10 @@ export function AnswerList({
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacing.sm },
-  answer: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
-  answerText: { flex: 1 },
+  inlineRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  inlineLabel: { flex: 1, minWidth: "50%" },
+  answer: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  answerText: { flexShrink: 1 },
   photos: { marginTop: spacing.xs },
   photoTile: { alignItems: "center", justifyContent: "center", padding: spacing.xxs },
 });

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -32,6 +32,7 @@ interface PhotoThumbnailProps {
 /** A photo on the phone. A tap enlarges it, and removing it asks first. */
 export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProps): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const observer = useObserver();
   const [openSheet, setOpenSheet] = useState<"view" | "remove" | null>(null);
   const source = { uri: observer.services.files.getUri(getPhotoPath(observer, photoId)) };
@@ -50,7 +51,11 @@ export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProp
         title={t("reports.photos.name", { number })}
         onClose={closeSheet}
       >
-        <PhotoImage source={source} contentFit="contain" style={[styles.image, styles.large]} />
+        <PhotoImage
+          source={source}
+          contentFit="contain"
+          style={[styles.image, { height: 0.55 * height }]}
+        />
         <Button variant="secondary" label={t("common.close")} onPress={closeSheet} />
       </Sheet>
       {onRemove && (
@@ -73,7 +78,11 @@ export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProp
             onConfirm={onRemove}
             onClose={closeSheet}
           >
-            <PhotoImage source={source} contentFit="contain" style={[styles.image, styles.small]} />
+            <PhotoImage
+              source={source}
+              contentFit="contain"
+              style={[styles.image, { height: 0.28 * height }]}
+            />
           </ConfirmSheet>
         </>
       )}
@@ -83,8 +92,6 @@ export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProp
 
 const styles = StyleSheet.create({
   image: { borderRadius: radii.sm, backgroundColor: tones.neutral.background },
-  large: { aspectRatio: 3 / 4 },
-  small: { aspectRatio: 3 / 2 },
   removeTarget: {
     position: "absolute",
     top: 0,

@@ -2,6 +2,10 @@ import { router } from "expo-router";
 
 import type { ReportEntry } from "@/lib/reports/entries";
 
+export function openReports(): void {
+  router.navigate("/reports");
+}
+
 export function openForm(formId: string): void {
   router.navigate(`/report/${formId}`);
 }

@@ -1,7 +1,7 @@
 import { COUNT_CHECK, COUNT_FIELDS, createField } from "@tests/support/formFixtures";
 
-import sharedCases from "../../../server/tests/data/validation-cases.json";
 import { evaluateAnswers } from "./validation";
+import sharedCases from "../../../server/tests/data/validation-cases.json";
 
 function evaluateField(field, answer) {
   const answers = answer === undefined ? {} : { [field.id]: answer };
@@ -82,5 +82,5 @@ test("progress counts the valid answers among the visible fields", () => {
 
   const { progress } = evaluateAnswers({ fields, sumChecks: [] }, answers);
 
-  expect(progress).toEqual({ answeredCount: 1, questionCount: 2 });
+  expect(progress).toEqual({ answeredCount: 1, questionCount: 2, isValid: false });
 });

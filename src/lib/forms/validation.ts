@@ -7,6 +7,8 @@ export interface Progress {
   answeredCount: number;
   /** Counts the visible fields. */
   questionCount: number;
+  /** No field has an error, so the report can be sent. */
+  isValid: boolean;
 }
 
 export interface Evaluation {
@@ -47,6 +49,10 @@ export function evaluateAnswers(definition: FormDefinition, answers: Answers): E
     errors,
     visibleIds,
     sumMismatches: findSumMismatches(readyChecks, values),
-    progress: { answeredCount: Object.keys(values).length, questionCount: visibleIds.size },
+    progress: {
+      answeredCount: Object.keys(values).length,
+      questionCount: visibleIds.size,
+      isValid: errors.size === 0,
+    },
   };
 }

@@ -24,8 +24,8 @@ export interface DraftChange {
   answers: Answers;
   /** Stored only if this change starts the draft. */
   startedAt: number;
-  /** A photo that `answers` names for the first time. Its file is in place already. */
-  newPhoto?: Omit<Photo, "reportId">;
+  /** The photos that have a file and no row yet. */
+  newPhotos: Omit<Photo, "reportId">[];
 }
 
 function startDraft(context: ObserverContext, target: DraftTarget, startedAt: number): NewReport {
@@ -45,14 +45,14 @@ function startDraft(context: ObserverContext, target: DraftTarget, startedAt: nu
 function writeDraft(
   context: ObserverContext,
   target: DraftTarget,
-  { answers, startedAt, newPhoto }: DraftChange,
+  { answers, startedAt, newPhotos }: DraftChange,
   finish?: (draft: NewReport) => void,
 ): string {
   const { database } = context;
   const { reportId, removedPhotoIds } = database.transaction(() => {
     const draft = findDraft(database, target.formId) ?? startDraft(context, target, startedAt);
     updateReport(database, draft.id, { answers });
-    if (newPhoto) insertPhoto(database, { ...newPhoto, reportId: draft.id });
+    for (const photo of newPhotos) insertPhoto(database, { ...photo, reportId: draft.id });
     const photoIds = listPhotoIds(target.definition, answers);
     const removedPhotoIds = deleteOtherPhotoRows(database, draft.id, photoIds);
     finish?.(draft);

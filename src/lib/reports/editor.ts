@@ -11,7 +11,7 @@ import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 
 import { deleteDraft, type DraftChange, queueReport, saveDraft } from "./drafts";
-import { deletePhotoFiles, storePhotoFile } from "./photos";
+import { type CapturedPhoto, deletePhotoFiles, storePhotoFile } from "./photos";
 import { findDraft } from "./storage";
 
 export interface EditorState {
@@ -32,12 +32,6 @@ export type SubmitResult =
 
 export type AddPhotoResult = "added" | "closed" | "notSaved";
 
-export interface CapturedPhoto {
-  /** The camera's temporary file. */
-  uri: string;
-  takenAt: number;
-}
-
 /** Edits one form's draft, and saves every change. Screens subscribe to `store` field by field. */
 export interface ReportEditor {
   definition: FormDefinition;
@@ -46,6 +40,8 @@ export interface ReportEditor {
   setAnswer(fieldId: string, answer: Answer | undefined): void;
   addPhoto(fieldId: string, photo: CapturedPhoto): Promise<AddPhotoResult>;
   retrySave(): void;
+  /** Reads the stored draft again, which another editor of the same form may have changed. */
+  reloadDraft(): void;
   /** A sum that does not add up stops the first Send only: `isSumAccepted` sends it as it is. */
   submit(options?: { isSumAccepted: boolean }): SubmitResult;
   discard(): void;
@@ -69,6 +65,7 @@ export function createReportEditor(
   }));
   // Kept in memory, so that a draft whose first save failed still started before closing.
   let startedAt = draft?.startedAt;
+  let unsavedPhotos: DraftChange["newPhotos"] = [];
 
   function buildAnswerState(answers: Answers): Pick<EditorState, "answers" | "evaluation"> {
     return { answers, evaluation: evaluateAnswers(definition, answers) };
@@ -79,21 +76,27 @@ export function createReportEditor(
     return form && !store.getState().submittedId ? getWindowPhase(form, time) : "closed";
   }
 
-  /** Returns whether storage accepted the change. */
-  function save(change: DraftChange): boolean {
+  function buildChange(answers: Answers, time: number): DraftChange {
+    startedAt ??= time;
+    return { answers, startedAt, newPhotos: unsavedPhotos };
+  }
+
+  /** Shows `answers` whether or not storage accepts them, so that nothing typed disappears. */
+  function saveAnswers(answers: Answers, time: number): void {
     const previous = store.getState();
-    const next = buildAnswerState(change.answers);
+    const next = buildAnswerState(answers);
     try {
-      saveDraft(context, target, change);
+      saveDraft(context, target, buildChange(answers, time));
     } catch (error) {
       logError(`Saving the draft of formId=${formId}`, error);
-      return false;
+      store.setState({ ...next, saveStatus: "failed" });
+      return;
     }
+    unsavedPhotos = [];
     store.setState({ ...next, saveStatus: "saved" });
     // Other screens show only a draft's progress, so most keystrokes need not refresh them.
     const isProgressSame = shallow(previous.evaluation.progress, next.evaluation.progress);
     if (previous.saveStatus !== "saved" || !isProgressSame) context.changes.notify("reports");
-    return true;
   }
 
   function setAnswer(fieldId: string, answer: Answer | undefined): void {
@@ -102,35 +105,36 @@ export function createReportEditor(
     const answers = { ...store.getState().answers };
     if (answer === undefined) delete answers[fieldId];
     else answers[fieldId] = answer;
-    startedAt ??= now;
-    if (!save({ answers, startedAt })) {
-      store.setState({ ...buildAnswerState(answers), saveStatus: "failed" });
-    }
+    saveAnswers(answers, now);
   }
 
-  async function addPhoto(
-    fieldId: string,
-    { uri, takenAt }: CapturedPhoto,
-  ): Promise<AddPhotoResult> {
-    // Judged by the shutter, so that a photo under review at closing time is kept.
-    if (getPhase(takenAt) !== "open") return "closed";
-    const id = await storePhotoFile(context, uri).catch((error: unknown) => {
+  async function addPhoto(fieldId: string, photo: CapturedPhoto): Promise<AddPhotoResult> {
+    const { takenAt } = photo;
+    const id = await storePhotoFile(context, photo).catch((error: unknown) => {
       logError(`Storing a photo for fieldId=${fieldId}`, error);
     });
     if (!id) return "notSaved";
-    const previousAnswers = store.getState().answers;
-    const photoIds = [...toList(getAnswer(previousAnswers, fieldId)), id];
-    const answers = { ...previousAnswers, [fieldId]: photoIds };
-    startedAt ??= takenAt;
-    const change = { answers, startedAt, newPhoto: { id, fieldId, takenAt } };
-    if (!store.getState().submittedId && save(change)) return "added";
-    deletePhotoFiles(context, [id]);
-    return "notSaved";
+    // Judged by the shutter, so that a photo under review at closing time is kept.
+    if (getPhase(takenAt) !== "open") {
+      deletePhotoFiles(context, [id]);
+      return "closed";
+    }
+    const { answers } = store.getState();
+    unsavedPhotos.push({ id, fieldId, takenAt });
+    saveAnswers({ ...answers, [fieldId]: [...toList(getAnswer(answers, fieldId)), id] }, takenAt);
+    return "added";
   }
 
   function retrySave(): void {
     const { answers, submittedId } = store.getState();
-    if (!submittedId) save({ answers, startedAt: startedAt ?? serverClock.getTime() });
+    if (!submittedId) saveAnswers(answers, serverClock.getTime());
+  }
+
+  function reloadDraft(): void {
+    const storedDraft = findDraft(database, formId);
+    if (!storedDraft || store.getState().saveStatus === "failed") return;
+    startedAt = storedDraft.startedAt;
+    store.setState({ ...buildAnswerState(storedDraft.answers), saveStatus: "saved" });
   }
 
   function submit({ isSumAccepted } = { isSumAccepted: false }): SubmitResult {
@@ -147,8 +151,7 @@ export function createReportEditor(
       return { status: "sumMismatch", mismatches: sumMismatches };
     }
     try {
-      const change = { answers: values, startedAt: startedAt ?? now };
-      const submittedId = queueReport(context, target, change, now);
+      const submittedId = queueReport(context, target, buildChange(values, now), now);
       store.setState({ saveStatus: "saved", submittedId });
       return { status: "queued" };
     } catch (error) {
@@ -170,5 +173,5 @@ export function createReportEditor(
     store.setState({ ...buildAnswerState({}), saveStatus: "unstarted", hasTriedToSend: false });
   }
 
-  return { definition, store, setAnswer, addPhoto, retrySave, submit, discard };
+  return { definition, store, setAnswer, addPhoto, retrySave, reloadDraft, submit, discard };
 }

@@ -31,7 +31,7 @@ export interface SubmittedEntry {
 /** A row of the Reports list: a report, or a form that has none. */
 export type ReportEntry = UnstartedEntry | DraftEntry | SubmittedEntry;
 
-/** The observer has yet to act. `grace` is a draft whose form closed less than 30 minutes ago. */
+/** The observer has yet to act. `grace` is a valid draft in its grace period. */
 export type DueState = "upcoming" | "open" | "draft" | "grace";
 
 export type EntryState = DueState | "missed" | DeliveryState;
@@ -79,7 +79,9 @@ export function getEntryState(entry: ReportEntry, now: number): EntryState {
   const phase = getWindowPhase(entry.form, now);
   if (phase === "upcoming") return "upcoming";
   if (phase === "open") return entry.kind === "draft" ? "draft" : "open";
-  return phase === "grace" && entry.kind === "draft" ? "grace" : "missed";
+  // The grace period allows no editing, so it is of no use to a draft with an error.
+  const isSendable = phase === "grace" && entry.kind === "draft" && entry.progress.isValid;
+  return isSendable ? "grace" : "missed";
 }
 
 /** True if the observer can fill in or send the report at this moment. */
@@ -87,7 +89,7 @@ export function isActionable(state: EntryState): state is "open" | "draft" | "gr
   return state === "open" || state === "draft" || state === "grace";
 }
 
-/** Counts the drafts whose grace period has not ended. */
+/** Counts the drafts that can still be sent. */
 export function countSendableDrafts(context: ObserverContext): number {
   const now = context.serverClock.getTime();
   return listEntries(context).filter(

@@ -19,7 +19,7 @@ test("of two open forms, the one that closes first is next", () => {
 });
 
 test("a draft in its grace period comes before an open form", () => {
-  const draft = createEntry("late", 11, 11.9, { kind: "draft" });
+  const draft = createEntry("late", 11, 11.9, { kind: "draft", progress: { isValid: true } });
 
   expect(getNextId([createEntry("open", 9, 13), draft])).toBe("late");
 });

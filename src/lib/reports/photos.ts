@@ -7,17 +7,30 @@ import { getMediaDirectory, type ObserverContext } from "@/lib/observer/context"
 
 export type Photo = typeof reportPhotos.$inferSelect;
 
+export interface CapturedPhoto {
+  /** The camera's temporary file. */
+  uri: string;
+  takenAt: number;
+}
+
 const DIRECTORY_NAME = "photos";
+
+/** Compressing deletes the camera's file, so a retry after a failed move starts from the copy. */
+const compressedUris = new WeakMap<CapturedPhoto, string>();
 
 export function getPhotoPath(context: ObserverContext, photoId: string): string {
   return `${getMediaDirectory(context, DIRECTORY_NAME)}/${photoId}.jpg`;
 }
 
 /** Compresses a camera's output into the observer's directory. Resolves to the photo's id. */
-export async function storePhotoFile(context: ObserverContext, sourceUri: string): Promise<string> {
+export async function storePhotoFile(
+  context: ObserverContext,
+  photo: CapturedPhoto,
+): Promise<string> {
   const { compressImage, createId, files } = context.services;
   const photoId = createId();
-  const { uri } = await compressImage(sourceUri);
+  const uri = compressedUris.get(photo) ?? (await compressImage(photo.uri)).uri;
+  compressedUris.set(photo, uri);
   await files.moveToDocuments(uri, getPhotoPath(context, photoId));
   return photoId;
 }

@@ -42,7 +42,7 @@ export const reports = {
     started: "Iniciado: {{time}}",
   },
   list: {
-    sentCount: "Enviados: {{sentCount, number}} de {{formCount, number}}",
+    sentCount: "{{sentCount, number}}/{{formCount, number}} enviados",
     incidents: "Tus informes de incidentes",
     emptyTitle: "Aún no hay informes",
     emptyMessage: "Tu coordinador publica los formularios antes de la elección. Aparecerán aquí.",
@@ -146,11 +146,9 @@ export const reports = {
   camera: {
     title: "Tomar una foto",
     shutter: "Disparar",
-    deniedMessage:
-      "Las fotos de un informe se toman con la cámara. Tus respuestas están guardadas.",
+    deniedMessage: "Las fotos de un informe se toman con la cámara, nunca de la galería.",
     failedTitle: "La cámara no funcionó",
-    failedMessage:
-      "Cierra otras aplicaciones que la usen y reintenta. Tus respuestas están guardadas.",
+    failedMessage: "Cierra otras aplicaciones que la usen y reintenta.",
     reviewTitle: "Revisa la foto",
     reviewHint: "¿Está nítida y se lee todo?",
     use: "Usar foto",

@@ -42,7 +42,7 @@ export const reports = {
     started: "Commencé à {{time}}",
   },
   list: {
-    sentCount: "Envoyés : {{sentCount, number}} sur {{formCount, number}}",
+    sentCount: "{{sentCount, number}}/{{formCount, number}} envoyés",
     incidents: "Vos rapports d’incident",
     emptyTitle: "Pas encore de rapport",
     emptyMessage: "Votre coordinateur publie les formulaires avant le scrutin. Ils paraîtront ici.",
@@ -148,10 +148,9 @@ export const reports = {
   camera: {
     title: "Prendre une photo",
     shutter: "Déclencher",
-    deniedMessage: "Les photos d’un rapport se prennent avec la caméra. Vos réponses sont gardées.",
+    deniedMessage: "Les photos d’un rapport se prennent avec la caméra, jamais dans la galerie.",
     failedTitle: "La caméra n’a pas fonctionné",
-    failedMessage:
-      "Fermez les autres applications qui l’utilisent, puis réessayez. Vos réponses sont gardées.",
+    failedMessage: "Fermez les autres applications qui l’utilisent, puis réessayez.",
     reviewTitle: "Vérifiez la photo",
     reviewHint: "Est-elle nette, et tout est-il lisible ?",
     use: "Garder",

@@ -1,11 +1,23 @@
 import type { Locator, Page } from "@playwright/test";
 
+import type { TestServer } from "@tests/support/testServer";
+
 import { expect, t } from "./fixtures";
+
+export const SEED_TIME = Date.parse("2027-03-14T12:12:00Z");
+/** The count's form is open. */
+export const COUNT_TIME = Date.parse("2027-03-14T20:00:00Z");
 
 /** The seed's forms. See dev/seed/forms.json. */
 export const TURNOUT_TITLE = "Midday turnout";
 export const VOTED_LABEL = "How many people have voted?";
 export const QUEUE_LABEL = "How many people are in the queue?";
+
+/** Seeds at a fixed time, so that no window straddles midnight. */
+export async function seedElectionDay(server: TestServer): Promise<void> {
+  await server.setClock(SEED_TIME);
+  await server.seed();
+}
 
 /** Screens beneath the top one stay in the page, so only what is visible counts. */
 export function findText(page: Page, text: string): Locator {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { PhotoCapture } from "@/components/reports/camera/PhotoCapture";
 import { PhotoReview } from "@/components/reports/camera/PhotoReview";
-import type { CapturedPhoto } from "@/lib/reports/editor";
+import type { CapturedPhoto } from "@/lib/reports/photos";
 
 export default function ReportCameraScreen(): ReactNode {
   const { fieldId } = useLocalSearchParams<{ fieldId: string }>();

@@ -11,7 +11,7 @@ import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { useCameraPermission } from "@/hooks/usePermissions";
 import type { PhotoCamera, PhotoCameraProps } from "@/lib/device/views";
 import { logError } from "@/lib/log";
-import type { CapturedPhoto } from "@/lib/reports/editor";
+import type { CapturedPhoto } from "@/lib/reports/photos";
 import { useReportEditor } from "@/stores/reportEditor";
 import { useServices } from "@/stores/runtime";
 import { useObserver } from "@/stores/session";

@@ -10,9 +10,10 @@ import { Button } from "@/components/ui/Button";
 import { goBack, ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
-import type { AddPhotoResult, CapturedPhoto } from "@/lib/reports/editor";
+import type { AddPhotoResult } from "@/lib/reports/editor";
+import type { CapturedPhoto } from "@/lib/reports/photos";
 import { useReportEditor } from "@/stores/reportEditor";
-import { colors, spacing } from "@/theme";
+import { colors, radii, spacing } from "@/theme";
 
 import { PhotoImage } from "../PhotoThumbnail";
 
@@ -68,6 +69,7 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
             icon="checkmark"
             label={t("reports.camera.use")}
             isLoading={isBusy}
+            isDisabled={status === "closed"}
             onPress={() => void keepPhoto()}
             style={!isNarrow && styles.inlineAction}
           />
@@ -79,7 +81,12 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.navy },
-  photo: { flex: 1, marginHorizontal: spacing.xs },
+  photo: {
+    flex: 1,
+    marginHorizontal: spacing.xs,
+    borderRadius: radii.xl,
+    backgroundColor: colors.translucent,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   actions: { gap: spacing.xs },
   inlineActions: { flexDirection: "row" },

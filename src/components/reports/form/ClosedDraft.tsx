@@ -20,7 +20,7 @@ export function ClosedDraft({ isInGracePeriod }: { isInGracePeriod: boolean }): 
   const form = useEditedForm();
   const { definition } = useReportEditor();
   const answers = useEditorState((state) => state.answers);
-  const isValid = useEditorState(({ evaluation }) => evaluation.errors.size === 0);
+  const isValid = useEditorState(({ evaluation }) => evaluation.progress.isValid);
   const graceNotice = isValid ? "grace" : "incomplete";
   const notice = isInGracePeriod ? graceNotice : "expired";
 
@@ -45,7 +45,7 @@ export function ClosedDraft({ isInGracePeriod }: { isInGracePeriod: boolean }): 
         message={t(`reports.form.${notice}Message`, { time: formatTime(getGraceEnd(form)) })}
       />
       <SaveFailure />
-      <AnswerList definition={definition} answers={answers} />
+      <AnswerList definition={definition} answers={answers} areErrorsShown={isInGracePeriod} />
     </Screen>
   );
 }

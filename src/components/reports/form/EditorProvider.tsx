@@ -1,3 +1,4 @@
+import { useFocusEffect } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import type { Form } from "@/lib/forms/storage";
@@ -15,6 +16,8 @@ interface EditorProviderProps {
 export function EditorProvider({ form, formVersion, children }: EditorProviderProps): ReactNode {
   const observer = useObserver();
   const [editor] = useState(() => createReportEditor(observer, form.id, formVersion));
+  // A reminder can open this form a second time, above this one.
+  useFocusEffect(editor.reloadDraft);
   return (
     <ReportEditorContext value={editor}>
       <FormContext value={form}>{children}</FormContext>

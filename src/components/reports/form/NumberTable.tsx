@@ -12,6 +12,7 @@ import { useEditorState } from "@/stores/reportEditor";
 import { colors, sizes, spacing } from "@/theme";
 
 import { FieldAnchor } from "./FieldAnchor";
+import { FieldHints } from "./FieldHints";
 import { NumberInput } from "./TypedInputs";
 import { useFieldControl } from "./useFieldControl";
 
@@ -26,23 +27,14 @@ interface NumberRowProps {
 }
 
 function NumberRow({ field, isReadOnly, inputRef, onNext }: NumberRowProps): ReactNode {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const control = useFieldControl(field, isReadOnly);
-  const hints = [!field.required && t("reports.form.optional"), field.helpText].filter(Boolean);
   return (
     <FieldAnchor fieldId={field.id} style={styles.row}>
       <View style={styles.cells}>
-        <View style={styles.label}>
-          <Text variant="label" weight="medium">
-            {field.label}
-          </Text>
-          {hints.length > 0 && (
-            <Text variant="caption" isMuted>
-              {hints.join(" · ")}
-            </Text>
-          )}
-        </View>
+        <Text variant="label" weight="medium" style={styles.label}>
+          {field.label}
+        </Text>
         <View style={{ width: CELL_WIDTH * Math.max(1, fontScale) }}>
           <NumberInput
             ref={inputRef}
@@ -55,6 +47,7 @@ function NumberRow({ field, isReadOnly, inputRef, onNext }: NumberRowProps): Rea
           />
         </View>
       </View>
+      <FieldHints field={field} />
       {control.error ? <FieldError message={control.error} /> : null}
     </FieldAnchor>
   );
@@ -106,9 +99,9 @@ export function NumberTable({ block, isReadOnly }: NumberTableProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingVertical: spacing.xs },
+  row: { gap: spacing.xxs, paddingVertical: spacing.xs },
   cells: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  label: { flex: 1, minWidth: CELL_WIDTH, gap: 2 },
+  label: { flex: 1, minWidth: CELL_WIDTH },
   input: { minHeight: sizes.touchTarget, fontSize: 18, textAlign: "right" },
   total: {
     minHeight: sizes.control,

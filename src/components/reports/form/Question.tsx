@@ -11,6 +11,7 @@ import { useEditorState } from "@/stores/reportEditor";
 import { colors, spacing } from "@/theme";
 
 import { FieldAnchor } from "./FieldAnchor";
+import { FieldHints } from "./FieldHints";
 import { BoolInput, ChoiceInput, MultiChoiceInput } from "./OptionInputs";
 import { PhotoInput } from "./PhotoInput";
 import { NumberInput, TextAnswerInput } from "./TypedInputs";
@@ -51,11 +52,6 @@ export function Question({ field, number, isReadOnly }: QuestionProps): ReactNod
   if (!isVisible) return null;
 
   const Input = INPUTS[field.kind] ?? UnknownKindNotice;
-  const hints = [
-    !field.required && t("reports.form.optional"),
-    field.kind === "multi_choice" && t("reports.form.chooseAll"),
-    field.helpText,
-  ].filter(Boolean);
   const photoCounts = { photoCount: toList(control.answer).length, maxCount: getMaxPhotos(field) };
 
   return (
@@ -65,11 +61,7 @@ export function Question({ field, number, isReadOnly }: QuestionProps): ReactNod
           <Text variant="label" weight="medium">
             {number === null ? field.label : `${number}. ${field.label}`}
           </Text>
-          {hints.length > 0 && (
-            <Text variant="caption" isMuted>
-              {hints.join(" · ")}
-            </Text>
-          )}
+          <FieldHints field={field} />
         </View>
         {field.kind === "photo" && (
           <Text variant="caption" isMuted isTabular>

@@ -41,7 +41,7 @@ export function DeliverySummary({ entry }: { entry: SubmittedEntry }): ReactNode
           leading={<IconTile icon="images-outline" />}
           title={t("reports.result.photos")}
           subtitle={
-            report.serverAck === null
+            report.serverAck === null && isUnderway(delivery.state)
               ? t("reports.result.photosWaiting", { count: photoCount })
               : t("reports.photosSent", { sentCount: sentPhotoCount, count: photoCount })
           }
@@ -53,7 +53,7 @@ export function DeliverySummary({ entry }: { entry: SubmittedEntry }): ReactNode
           leading={<IconTile icon="receipt-outline" />}
           title={t("reports.result.receipt")}
           trailing={
-            <Text weight="bold" isTabular selectable>
+            <Text weight="bold" selectable>
               {report.serverAck}
             </Text>
           }

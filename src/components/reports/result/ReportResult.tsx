@@ -6,6 +6,7 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IllustratedState } from "@/components/ui/IllustratedState";
 import { Screen } from "@/components/ui/Screen";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useRefresh } from "@/hooks/useSync";
 import { abandonReport, isUnderway, retryReport } from "@/lib/reports/delivery";
 import type { SubmittedEntry } from "@/lib/reports/entries";
@@ -52,7 +53,7 @@ function ResultActions({ entry: { report, delivery } }: { entry: SubmittedEntry 
       {isUnderway(state) && (
         <Button
           variant="secondary"
-          label={t("reports.result.sendNow")}
+          label={t(state === "sending" ? "reports.states.sending" : "reports.result.sendNow")}
           isLoading={isRefreshing || state === "sending"}
           onPress={refresh}
         />
@@ -72,8 +73,9 @@ function ResultActions({ entry: { report, delivery } }: { entry: SubmittedEntry 
 export function ReportResult({ entry }: { entry: SubmittedEntry }): ReactNode {
   const { t } = useTranslation();
   const outcome = describeOutcome(entry, t, useFormatters());
+  const isNarrow = useIsNarrow();
   return (
-    <Screen footer={<ResultActions entry={entry} />}>
+    <Screen hasFooterDivider={isNarrow} footer={<ResultActions entry={entry} />}>
       <IllustratedState scene="ballotBox" {...outcome}>
         <DeliverySummary entry={entry} />
       </IllustratedState>
