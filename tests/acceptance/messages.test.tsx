@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
+import { App } from "@/App";
 import { type AppScenario, startApp } from "@tests/support/app";
 import { insertMessages, sendMessage } from "@tests/support/messages";
 import { getInstantAt, waitUntil } from "@tests/support/scenario";
@@ -46,6 +47,18 @@ describe("notifications", () => {
     await tapPush(messageId);
 
     expect(await screen.findByText("Body 1")).toBeOnTheScreen();
+  });
+
+  test("a tap that starts the app opens its message", async () => {
+    await app.signIn();
+    await app.runtime.settings.update({ hasSeenPermissions: true });
+    const [messageId] = await insertMessages(app.server, 1, getInstantAt("11:00"));
+    await app.launch();
+    app.phone.app.push.tap({ id: "event", type: "message", messageId });
+
+    render(<App services={app.phone.app.services} />);
+
+    expect(await screen.findByText("Read · 11:10", {}, { timeout: 10_000 })).toBeOnTheScreen();
   });
 
   test("a message tapped offline opens by itself when the signal returns", async () => {

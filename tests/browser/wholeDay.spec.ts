@@ -4,6 +4,8 @@ import { sendMessage } from "@tests/support/messages";
 import type { TestServer } from "@tests/support/testServer";
 
 import { expect, seededObserver, test } from "./support/fixtures";
+import { takePhoto } from "./support/reportActions";
+import { raiseAlarm } from "./support/sos";
 import { answerQuiz, seededLessons, watchLesson } from "./support/training";
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -33,6 +35,9 @@ async function signInAndAllowPermissions(page: Page) {
   await page.getByLabel("Observer code or e-mail").fill(seededObserver.observerCode);
   await page.getByLabel("Password", { exact: true }).fill(seededObserver.password);
   await pressButton(page, "Sign in");
+  // Location takes two prompts: while in use, then always.
+  await pressButton(page, "Allow location");
+  await expect(page.getByText("only while you use the app")).toBeVisible();
   for (const name of ["location", "microphone", "camera", "notifications"]) {
     await pressButton(page, `Allow ${name}`);
   }
@@ -55,20 +60,14 @@ async function sendReport(page: Page) {
   await openTab(page, "Reports");
   await page.getByRole("button", { name: FORM_TITLE }).click();
   await page.getByRole("textbox", { name: "Ballots in the box" }).fill("412");
-  await page.getByRole("button", { name: "Take photo" }).click();
-  await pressButton(page, "Take the photo");
-  await pressButton(page, "Use photo");
+  await takePhoto(page);
   await pressButton(page, "Send report");
   await expectText(page, "Report sent");
   await pressButton(page, "Back to reports");
 }
 
 async function raiseAndStopAlarm(page: Page) {
-  await page.getByRole("button", { name: "SOS", exact: true }).hover();
-  await page.mouse.down();
-  await expectText(page, "Starting the alarm");
-  await page.mouse.up();
-  await expectText(page, "Alarm active – the security team will call you");
+  await raiseAlarm(page);
   await pressButton(page, "Stop alarm");
   await pressButton(page, "I am safe, stop the alarm");
 }

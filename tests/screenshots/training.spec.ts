@@ -83,6 +83,7 @@ test("a lesson on a bad connection", async ({ page, phone, server, capture }) =>
 
   await pressButton(page, t("common.back"));
   await phone.set({ networkMode: "offline" });
+  await page.getByText(t("training.offline")).scrollIntoViewIfNeeded();
   await capture("training-offline");
 
   await pressButton(page, LESSON_TITLE);

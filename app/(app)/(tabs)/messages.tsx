@@ -9,6 +9,8 @@ import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useMessages, useUnreadCount } from "@/hooks/useMessages";
 import { useLoadState, useRefresh } from "@/hooks/useSync";
+import { useIsOnline } from "@/stores/connectivity";
+import { spacing } from "@/theme";
 
 export default function MessagesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -16,6 +18,7 @@ export default function MessagesScreen(): ReactNode {
   const count = useUnreadCount();
   const formatters = useFormatters();
   const refresh = useRefresh();
+  const isOnline = useIsOnline();
   const isLoaded = useLoadState("messages") === "ready";
 
   return (
@@ -34,7 +37,9 @@ export default function MessagesScreen(): ReactNode {
             formatters={formatters}
           />
         ),
-        ListHeaderComponent: isLoaded ? <OfflineBanner title={t("messages.offline")} /> : null,
+        ListHeaderComponent:
+          isLoaded && !isOnline ? <OfflineBanner title={t("messages.offline")} /> : null,
+        ListHeaderComponentStyle: { marginBottom: spacing.sm },
         ListEmptyComponent: (
           <LoadGate resource="messages">
             <IllustratedState

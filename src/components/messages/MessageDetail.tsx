@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { Message } from "@/lib/messages/storage";
 import { colors, spacing } from "@/theme";
@@ -28,9 +29,7 @@ export function MessageDetail({ message }: { message: Message }): ReactNode {
           </View>
         </View>
         <View style={styles.content}>
-          <Text role="heading" variant="title" selectable>
-            {title}
-          </Text>
+          <Title selectable>{title}</Title>
           <Text selectable>{body}</Text>
         </View>
       </Card>

@@ -7,13 +7,16 @@ import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { Title } from "@/components/ui/Title";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { QuizAttempt } from "@/hooks/useQuiz";
 import type { Quiz } from "@/lib/training/types";
 import { colors, radii, spacing } from "@/theme";
 
 import { SaveFailedBanner } from "./SaveFailedBanner";
+
+/** A longer question in large type would push its options out of view. */
+const MAX_LARGE_QUESTION_LENGTH = 70;
 
 function QuizProgress({ quiz, questionIndex }: { quiz: Quiz; questionIndex: number }): ReactNode {
   return (
@@ -33,7 +36,6 @@ interface QuizQuestionProps {
 
 export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { questionIndex, goToQuestion } = attempt;
   const question = quiz.questions[questionIndex]!;
@@ -84,9 +86,13 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
         <Text variant="overline" isMuted>
           {position}
         </Text>
-        <Text role="heading" variant={isNarrow ? "heading" : "title"}>
-          {question.text}
-        </Text>
+        {question.text.length > MAX_LARGE_QUESTION_LENGTH ? (
+          <Text role="heading" variant="heading">
+            {question.text}
+          </Text>
+        ) : (
+          <Title>{question.text}</Title>
+        )}
         <Text isMuted>{t(isSingle ? "training.quiz.chooseOne" : "training.quiz.chooseAll")}</Text>
       </View>
       <View

@@ -1,6 +1,6 @@
 export const messages = {
   title: "Messages",
-  subtitle: "From your coordinator and organisation",
+  subtitle: "From your organisation",
   detailTitle: "Message",
   offline: "Offline. New messages may be waiting.",
   unreadCount_one: "{{count, number}} unread",

@@ -1,6 +1,6 @@
 export const messages = {
   title: "Mensajes",
-  subtitle: "De tu coordinador y tu organización",
+  subtitle: "De tu organización",
   detailTitle: "Mensaje",
   offline: "Sin conexión. Puede haber mensajes nuevos.",
   unreadCount_one: "{{count, number}} sin leer",

@@ -1,8 +1,8 @@
 export const messages = {
   title: "Messages",
-  subtitle: "De votre coordinateur et de l’organisation",
+  subtitle: "De votre organisation",
   detailTitle: "Message",
-  offline: "Hors ligne. De nouveaux messages peuvent être en attente.",
+  offline: "Hors ligne. Il peut manquer des messages récents.",
   unreadCount_one: "{{count, number}} non lu",
   unreadCount_other: "{{count, number}} non lus",
   noneUnread: "Rien de neuf",

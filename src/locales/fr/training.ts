@@ -43,7 +43,7 @@ export const training = {
     forward: "Avancer de {{seconds, number}} secondes",
     position: "Position dans la vidéo",
     buffering: "Chargement de la vidéo",
-    resumed: "Reprise à {{time}}, là où vous en étiez",
+    resumed: "La vidéo reprend à {{time}}",
     failedTitle: "Lecture impossible",
     failedMessage: "Vérifiez votre réseau et réessayez. Votre progression est enregistrée.",
     offlineMessage:
