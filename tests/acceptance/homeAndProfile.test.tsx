@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
+import { App } from "@/App";
 import { assignments } from "@/lib/db/schema/core";
 import { raiseAlarm } from "@/lib/sos/alarm";
 import { attemptHandler } from "@/lib/training/attempts";
@@ -146,6 +147,20 @@ describe("errors", () => {
     await screen.findByText("Something went wrong");
     expect(app.takeLoggedErrors()).toContainEqual(expect.stringContaining("TypeError"));
   }
+
+  test("Retry repeats a start that could not open the database", async () => {
+    const app = await startApp();
+    await app.signIn();
+    await app.runtime.settings.update({ hasSeenPermissions: true });
+    const services = app.phone.launch();
+    jest.spyOn(services, "openDatabase").mockRejectedValueOnce(new Error("Database is locked"));
+    render(<App services={services} />);
+
+    await app.press("Retry");
+
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+    expect(app.takeLoggedErrors()).toContainEqual(expect.stringContaining("Database is locked"));
+  });
 
   test("an unknown route leads back to Home", async () => {
     const app = await openHome();

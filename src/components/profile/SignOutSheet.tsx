@@ -29,6 +29,11 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
     onClose();
   }
 
+  function signOut(): void {
+    close();
+    runDetached("Signing out", session.signOut());
+  }
+
   if (groupToAbandon) {
     return (
       <Sheet
@@ -73,7 +78,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
       <Button
         label={t("profile.signOut.confirm")}
         variant="danger"
-        onPress={() => runDetached("Signing out", session.signOut())}
+        onPress={signOut}
       />
       <Button label={t("common.cancel")} variant="secondary" onPress={close} />
     </Sheet>
