@@ -2,7 +2,7 @@ import { en } from "./en";
 import { es } from "./es";
 import { fr } from "./fr";
 
-/** `name` is in the language itself. `locale` formats its dates and numbers. */
+/** `name` is in the language itself. `locale` formats its dates. */
 export const LANGUAGES = {
   en: { name: "English", locale: "en-GB", translation: en },
   fr: { name: "Français", locale: "fr", translation: fr },

@@ -1,4 +1,4 @@
-export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24 } as const;
 
 export const radii = { sm: 14, md: 16, lg: 18, xl: 22, pill: 999 } as const;
 

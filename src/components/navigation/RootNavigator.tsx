@@ -1,14 +1,13 @@
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { type ReactNode, useEffect } from "react";
-
-import { useStartup } from "@/hooks/useStartup";
-import { logError } from "@/lib/log";
-import { useSession } from "@/stores/session";
-import { fontSources } from "@/theme/fontSources";
+import { type ReactNode, use, useEffect } from "react";
 
 import { AlarmOverlay } from "@/components/sos/AlarmOverlay";
+import { useStartup } from "@/hooks/useStartup";
+import { logError } from "@/lib/log";
+import { ObserverRuntimeContext, useSession } from "@/stores/session";
+import { fontSources } from "@/theme/fontSources";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,7 +23,8 @@ function useAppFonts(): boolean {
 export function RootNavigator(): ReactNode {
   const hasStarted = useStartup();
   const areFontsReady = useAppFonts();
-  const { status, observer } = useSession();
+  const { status } = useSession();
+  const lastObserver = use(ObserverRuntimeContext);
   const isReady = hasStarted && areFontsReady;
 
   useEffect(() => {
@@ -42,8 +42,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(public)" />
         </Stack.Protected>
       </Stack>
-      {/* Outside the guards, because an alarm keeps recording after its session expires. */}
-      {observer && <AlarmOverlay key={observer.observerId} />}
+      {/* Outside the guards, because an alarm's recording can outlast its session. */}
+      {lastObserver && <AlarmOverlay key={lastObserver.observerId} />}
     </>
   );
 }

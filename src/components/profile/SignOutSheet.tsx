@@ -75,11 +75,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
       title={t("profile.signOut.title")}
       message={t("profile.signOut.message")}
     >
-      <Button
-        label={t("profile.signOut.confirm")}
-        variant="danger"
-        onPress={signOut}
-      />
+      <Button label={t("profile.signOut.confirm")} variant="danger" onPress={signOut} />
       <Button label={t("common.cancel")} variant="secondary" onPress={close} />
     </Sheet>
   );

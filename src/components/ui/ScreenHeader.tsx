@@ -60,7 +60,7 @@ export function ScreenHeader({
               style={!isTab && isNarrow && styles.narrowTitle}
               color={color}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.4}
             >
               {title}
             </Text>

@@ -22,8 +22,6 @@ export interface Formatters {
   formatDay(time: number): string;
   /** `2 d 3 h`, `5 h 48 min`, `46 min` or `30 s`. */
   formatDuration(durationMs: number): string;
-  /** `2,500`. In a catalogue, write `{{value, number}}` instead. */
-  formatNumber(value: number): string;
 }
 
 interface FormatterOptions {
@@ -79,7 +77,6 @@ export function createFormatters({
         .filter(({ unit, value }, index) => index === 0 || (value > 0 && unit !== "seconds"))
         .map(({ unit, value }) => `${value} ${units[unit]}`)
         .join(" "),
-    formatNumber: (value) => value.toLocaleString(locale),
   };
 }
 

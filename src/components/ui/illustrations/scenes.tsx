@@ -59,16 +59,6 @@ export const SCENES = {
       <Path d="M56 98h22M56 107h14" stroke={accentLight} strokeWidth={4} {...LINE} />
     </G>
   ),
-  station: (
-    <G>
-      <Path d="M90 36V12" stroke={navy} strokeWidth={3} {...LINE} />
-      <Path d="M92 12h18l-5 6 5 6H92z" fill={accent} />
-      <Rect x={48} y={60} width={84} height={54} fill={primary} />
-      <Path d="M90 34l48 26H42z" fill={navy} stroke={navy} strokeWidth={6} strokeLinejoin="round" />
-      <Path d="M63 76v26M81 76v26M99 76v26M117 76v26" stroke={cream} strokeWidth={7} {...LINE} />
-      <Rect x={38} y={110} width={104} height={10} rx={5} fill={navy} />
-    </G>
-  ),
   camera: (
     <G>
       <Rect x={68} y={30} width={44} height={24} rx={8} fill={navy} />
