@@ -10,7 +10,7 @@ import { getInstantAt, type Scenario, type ScenarioOptions, startScenario } from
 
 type FormOverrides = Partial<Schemas["FormPublication"]>;
 
-export const TURNOUT_ANSWERS = { voted: "412", sealed: true };
+const TURNOUT_ANSWERS = { voted: "412", sealed: true };
 export const PHOTO_ROUTE = /^POST \/reports\/.+\/photos$/;
 
 /** Publishes "Turnout", open from 11:00 to 12:00, with `overrides`. */

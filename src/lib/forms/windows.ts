@@ -1,6 +1,6 @@
 const GRACE_PERIOD_MS = 30 * 60_000;
 
-export interface FormWindow {
+interface FormWindow {
   opensAt: number;
   closesAt: number;
 }

@@ -14,7 +14,7 @@ import {
 import { deleteReport, findDraft, insertReport, type NewReport, updateReport } from "./storage";
 
 /** The form version that a draft answers. */
-export interface DraftTarget {
+interface DraftTarget {
   formId: string;
   formVersion: number;
   definition: FormDefinition;

@@ -25,7 +25,7 @@ export interface EditorState {
   submittedId: string | null;
 }
 
-export type SubmitResult =
+type SubmitResult =
   | { status: "invalid"; firstFieldId: string }
   | { status: "sumMismatch"; mismatches: SumMismatch[] }
   | { status: "queued" | "closed" | "notSaved" };

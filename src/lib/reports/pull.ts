@@ -34,7 +34,7 @@ function storeReceivedReport(
   markPhotosUploaded(database, id, report.receivedPhotoIds);
 }
 
-export function storeForms(context: ObserverContext, items: Schemas["Form"][]): void {
+function storeForms(context: ObserverContext, items: Schemas["Form"][]): void {
   const { database } = context;
   replaceForms(database, items.map(convertForm));
   for (const form of items) {
