@@ -15,6 +15,7 @@ from pollpost.body_limits import (
     UPLOAD_MEMORY_SIZE,
     BodyLimitResponseMiddleware,
 )
+from pollpost.cache_control import NoStoreMiddleware
 from pollpost.error_handlers import register_error_handlers
 from pollpost.events.lifespan import run_event_hub
 from pollpost.events.router import webhooks
@@ -56,6 +57,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(AdmissionMiddleware)
     app.add_middleware(UploadTokenMiddleware)
     app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in OBSERVER_ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_SIZE)

@@ -48,7 +48,11 @@ async def sign_in(resources: Resources, request: LoginRequest, ip_address: str) 
         if await _record_sign_in(session, observer, upgraded_hash or observer.password_hash):
             await LOGIN_THROTTLE.clear_attempts(session, request.login, ip_address)
             token = start_session(session, resources.settings, observer.id)
-            return LoginResponse(token=token, observer=ObserverProfile.model_validate(observer))
+            return LoginResponse(
+                token=token,
+                observer=ObserverProfile.model_validate(observer),
+                team_phone=resources.settings.team_phone,
+            )
     # A reset or a concurrent sign-in replaced the hash meanwhile: verify against the new one.
     return await sign_in(resources, request, ip_address)
 

@@ -21,7 +21,6 @@ router = APIRouter(default_response_class=HTMLResponse)
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     # The address holds the token.
     "Referrer-Policy": "no-referrer",
     "Content-Security-Policy": (

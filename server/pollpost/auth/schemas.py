@@ -31,6 +31,8 @@ class LoginRequest(ApiModel):
 class LoginResponse(ApiModel):
     token: str
     observer: ObserverProfile
+    team_phone: str
+    """The security team's number, for an SOS before the first sync."""
 
 
 class RefreshResponse(ApiModel):

@@ -49,7 +49,6 @@ async def download_clip(
         resources.media.get_path(clip.media_key),
         media_type=clip.media_type,
         filename=build_clip_file_name(clip),
-        headers={"Cache-Control": "no-store"},
     )
 
 

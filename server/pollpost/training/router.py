@@ -40,7 +40,6 @@ async def get_lesson_video(
     return FileResponse(
         resources.media.get_path(lesson.media_key),
         media_type="video/mp4",
-        headers={"Cache-Control": "private, no-cache"},
     )
 
 

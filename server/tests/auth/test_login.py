@@ -44,6 +44,12 @@ async def test_token_authenticates_requests(client, observer):
     assert response.status_code == 200
 
 
+async def test_response_has_the_team_phone(client, observer, settings):
+    response = await post_login(client, observer.observer_code)
+
+    assert response.json()["teamPhone"] == settings.team_phone
+
+
 async def test_password_is_taken_as_typed(client, observer):
     response = await post_login(client, observer.observer_code, f"{PASSWORD} ")
 
