@@ -84,7 +84,7 @@ describe("the token", () => {
   test("refreshing keeps a session valid beyond the first token's 60 days", async () => {
     const scenario = await startSignedIn();
 
-    for (const _visit of [1, 2]) {
+    for (let launchCount = 0; launchCount < 2; launchCount += 1) {
       scenario.phone.kill();
       await scenario.phone.advance(40 * DAY_MS);
       await scenario.launch();

@@ -1,4 +1,4 @@
-export const MAX_LONG_EDGE_PX = 2048;
+const MAX_LONG_EDGE_PX = 2048;
 export const JPEG_QUALITY = 0.8;
 
 export interface ImageSize {

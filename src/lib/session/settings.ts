@@ -1,5 +1,5 @@
-import { shallow } from "zustand/vanilla/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { KeyValueStorage } from "@/lib/device/storage";
 
