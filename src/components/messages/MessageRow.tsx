@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { MessageSummary } from "@/lib/messages/storage";
 import { colors, radii, spacing } from "@/theme";
 
@@ -18,6 +19,7 @@ export function MessageRow({
   time: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isUnread = message.readAt === null;
   const sender = t(`messages.senders.${message.sender}`);
   const state = t(isUnread ? "messages.unread" : "messages.read");
@@ -38,9 +40,11 @@ export function MessageRow({
           {isUnread && (
             <View style={styles.marker}>
               <View style={styles.dot} />
-              <Text variant="caption" weight="semibold" color={colors.primary}>
-                {t("messages.new")}
-              </Text>
+              {!isNarrow && (
+                <Text variant="caption" weight="semibold" color={colors.primary}>
+                  {t("messages.new")}
+                </Text>
+              )}
             </View>
           )}
           <Text variant="caption" isMuted isTabular>

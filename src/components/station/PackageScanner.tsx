@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { CameraFrame } from "@/components/ui/CameraFrame";
+import { useCameraAccess } from "@/hooks/useCameraAccess";
+import { useCameraPermission } from "@/hooks/usePermissions";
 import { useServices } from "@/stores/runtime";
 
 import { ScanGuide } from "./ScanGuide";
-
-import { useCameraAccess } from "@/hooks/useCameraAccess";
-import { useCameraPermission } from "@/hooks/usePermissions";
 
 interface PackageScannerProps {
   /** The server refused an earlier scan. */

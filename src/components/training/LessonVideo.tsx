@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useLessonPlayback } from "@/hooks/useLessonPlayback";
+import { usePlayerAccess } from "@/hooks/usePlayerAccess";
 import { formatStopwatch } from "@/lib/i18n/durations";
 import type { Lesson } from "@/lib/training/types";
 import { useIsOnline } from "@/stores/connectivity";
@@ -16,8 +17,6 @@ import { colors, radii, spacing } from "@/theme";
 import { PlayerControls } from "./PlayerControls";
 import { PlayerNotice } from "./PlayerNotice";
 import { SaveFailedBanner } from "./SaveFailedBanner";
-
-import { usePlayerAccess } from "@/hooks/usePlayerAccess";
 
 function PlaybackFailure({ onRetry }: { onRetry(): void }): ReactNode {
   const { t } = useTranslation();
