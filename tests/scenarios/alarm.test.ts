@@ -143,6 +143,18 @@ describe("points", () => {
     expect((await getEvidence(scenario.server)).points).toHaveLength(2);
   });
 
+  test("unlocking, which restarts the location task, skips no point", async () => {
+    const scenario = await startWithoutEvents();
+    await startAlarm(scenario);
+    scenario.phone.lock();
+    await scenario.phone.advance(9 * SECOND_MS);
+
+    scenario.phone.unlock();
+    await scenario.phone.advance(7 * SECOND_MS);
+
+    expect((await getEvidence(scenario.server)).points).toHaveLength(2);
+  });
+
   test("without the location permission the alarm goes with no point", async () => {
     const scenario = await startWithoutEvents();
     scenario.phone.setPermissions({ location: "blocked", backgroundLocation: "blocked" });

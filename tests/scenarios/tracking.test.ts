@@ -101,6 +101,18 @@ describe("tracking", () => {
     expect(getLocationTask(scenario)).toMatchObject({ purpose: "tracking", intervalMs: 300_000 });
   });
 
+  test("it pauses from a 401 until the observer signs in again", async () => {
+    const scenario = await startTracking();
+    await scenario.server.query("DELETE FROM observer_sessions RETURNING id");
+
+    await scenario.observer.sync();
+    await scenario.phone.waitForIdle();
+    expect(getLocationTask(scenario)).toBeNull();
+    await scenario.signIn();
+
+    expect(getLocationTask(scenario).purpose).toBe("tracking");
+  });
+
   test("signing out stops it", async () => {
     const scenario = await startTracking();
 

@@ -64,6 +64,7 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
     <>
       <ScrollView
         contentContainerStyle={styles.content}
+        tabIndex={0}
         bounces={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xxs)}

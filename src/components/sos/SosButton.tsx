@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "@/components/ui/Text";
@@ -11,19 +11,20 @@ import { HoldRing } from "./HoldRing";
 
 const WIDTH = 64;
 const RING_INSET = 3;
-const HINT_WIDTH = 216;
 
 /** The small SOS button of a screen's header. */
 export function SosButton(): ReactNode {
   const { t } = useTranslation();
   const { phase, progress, pressableProps } = useSosHold();
+  // The hint covers the rest of the header.
+  const hintWidth = useWindowDimensions().width - 2 * spacing.md - WIDTH - spacing.xs;
   // The thumb covers the ring, so the hint fills too.
-  const fillStyle = useAnimatedStyle(() => ({ width: HINT_WIDTH * progress.get() }));
+  const fillStyle = useAnimatedStyle(() => ({ width: hintWidth * progress.get() }));
 
   return (
     <View>
       {phase !== "idle" && (
-        <View style={styles.hint}>
+        <View style={[styles.hint, { width: hintWidth }]}>
           <Animated.View style={[styles.hintFill, fillStyle]} />
           <Text variant="label" color={colors.white} isCentered maxFontSizeMultiplier={1.15}>
             {t(phase === "holding" ? "sos.button.holding" : "sos.button.hold")}
@@ -64,10 +65,10 @@ const styles = StyleSheet.create({
   hint: {
     position: "absolute",
     right: WIDTH + spacing.xs,
-    width: HINT_WIDTH,
     height: sizes.touchTarget,
     justifyContent: "center",
-    borderRadius: radii.pill,
+    borderRadius: radii.sm,
+    boxShadow: `0 0 3px 5px ${colors.cream}`,
     backgroundColor: colors.navy,
     overflow: "hidden",
     pointerEvents: "none",

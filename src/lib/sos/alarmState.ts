@@ -48,6 +48,7 @@ export function saveAlarm(context: ObserverContext, alarm: Alarm): void {
     isStorageFull = true;
   }
   store.setState({ alarm, isStorageFull });
+  context.changes.notify("sos");
 }
 
 /** Does nothing if a newer alarm has replaced the one with `id`. */

@@ -21,11 +21,12 @@ import { abandonAlarm } from "./alarm";
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { type Capture, processAlarmTick } from "./alarmTick";
 import { createAudioCapture } from "./audioCapture";
-import { POINT_INTERVAL_MS } from "./rules";
 import { pollAlarmStatus } from "./statusPoll";
 import { getUrgentQueue } from "./urgentQueue";
 import { createVideoCapture } from "./videoCapture";
 
+/** More often than points, so that a missed fix or a restart of the task delays a point little. */
+const ALARM_FIX_INTERVAL_MS = 5_000;
 const ALARM_TICK_INTERVAL_MS = 1_000;
 const TRACKING_TICK_INTERVAL_MS = 10_000;
 /** Location can be switched on or off from the notification shade, with the app in front. */
@@ -42,8 +43,9 @@ export interface SafetyRuntime extends Capture {
 }
 
 function getLocationDemand(context: ObserverContext): LocationDemand | null {
-  if (getRunningAlarm(context)) return { purpose: "sos", intervalMs: POINT_INTERVAL_MS };
-  if (!isTrackingOn(context)) return null;
+  if (getRunningAlarm(context)) return { purpose: "sos", intervalMs: ALARM_FIX_INTERVAL_MS };
+  // Without a session the team receives no point, and could not turn tracking off.
+  if (!isTrackingOn(context) || !context.authorization.getState().isAuthorized) return null;
   return { purpose: "tracking", intervalMs: getTrackingState(context).session.intervalSec * 1000 };
 }
 
