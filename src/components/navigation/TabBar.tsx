@@ -21,25 +21,29 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const unreadCount = useUnreadCount();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xxs) }]}
-    >
-      {TABS.map(({ routeName, labelKey, icon }) => (
-        <TabButton
-          key={routeName}
-          label={t(`common.tabs.${labelKey}`)}
-          icon={routeName === selectedRouteName ? icon : `${icon}-outline`}
-          isSelected={routeName === selectedRouteName}
-          unreadCount={routeName === "messages" ? unreadCount : 0}
-          onPress={() => navigation.navigate(routeName)}
-        />
-      ))}
+    <View style={styles.backdrop}>
+      <View
+        role="tablist"
+        style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xxs) }]}
+      >
+        {TABS.map(({ routeName, labelKey, icon }) => (
+          <TabButton
+            key={routeName}
+            label={t(`common.tabs.${labelKey}`)}
+            icon={routeName === selectedRouteName ? icon : `${icon}-outline`}
+            isSelected={routeName === selectedRouteName}
+            unreadCount={routeName === "messages" ? unreadCount : 0}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Without it, the navigator's grey shows behind the rounded corners.
+  backdrop: { backgroundColor: colors.white },
   bar: {
     flexDirection: "row",
     paddingHorizontal: spacing.xxs,
