@@ -8,7 +8,6 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { usePackageStatus } from "@/hooks/usePackage";
-import { spacing } from "@/theme";
 
 const STATE_CHIPS = {
   pending: { icon: "scan", tone: "warning" },
@@ -34,4 +33,4 @@ export function PackageTile(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 0, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });
