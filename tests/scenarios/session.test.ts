@@ -26,6 +26,15 @@ describe("signing in", () => {
     expect(getStatus(scenario)).toBe("signedIn");
   });
 
+  test("the team's number is known before the first download", async () => {
+    const scenario = await startScenario();
+    scenario.phone.network.injectFault("GET /me", "loseRequest", Infinity);
+
+    await scenario.signIn();
+
+    expect(scenario.runtime.settings.store.getState().teamPhone).toBe("+12025550100");
+  });
+
   test("a captive portal is reported as offline", async () => {
     const scenario = await startScenario();
     const { observerCode: login, password } = scenario.account;

@@ -102,6 +102,7 @@ export function createSessionManager(
     if (typeof response === "string") return response;
 
     const { id: observerId, observerCode } = response.observer;
+    const { teamPhone } = response;
     const { observer } = store.getState();
     if (observer?.observerId === observerId) {
       await tokens.write(observerId, response.token);
@@ -112,7 +113,7 @@ export function createSessionManager(
     if (observer?.safety.isAlarmRunning()) return "alarmRunning";
     if (observer) await closeObserver(observer, "signedOut");
     await tokens.write(observerId, response.token);
-    await updateSettings({ observerId, observerCode });
+    await updateSettings({ observerId, observerCode, teamPhone });
     await openObserver(observerId, true);
     revokeRetiredToken();
     return null;
