@@ -37,6 +37,10 @@ PhoneRegionOption = Annotated[
     str | None,
     typer.Option(help="The country of numbers without +, such as PL. Default: TEAM_PHONE's."),
 ]
+AllowNamesakesOption = Annotated[
+    bool,
+    typer.Option("--allow-namesakes", help="Treat a row that shares only a name as a new person."),
+]
 
 
 @app.command()
@@ -71,6 +75,7 @@ def import_observers(
     sheet: SheetOption = None,
     date_order: DateOrderOption = None,
     phone_region: PhoneRegionOption = None,
+    allow_namesakes: AllowNamesakesOption = False,
 ) -> None:
     """Create and update accounts. Existing passwords are kept.
 
@@ -88,6 +93,7 @@ def import_observers(
         sheet=sheet,
         date_order=date_order,
         phone_region=phone_region,
+        allow_namesakes=allow_namesakes,
     )
     if summary.credentials:
         typer.echo(f"The new accounts' passwords are in {credentials_output}, and nowhere else.")

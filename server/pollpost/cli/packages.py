@@ -31,8 +31,7 @@ def export_package_labels(
     audience = parse_audience(everyone, municipality, region, station_number, observer_codes)
 
     async def write_labels(resources: Resources) -> int:
-        async with resources.create_session() as session:
-            items = await labels.list_labels(session, audience)
+        items = await labels.list_labels(resources, audience)
         with output.open("w", encoding="utf-8") as file:
             file.writelines(labels.render_label_sheet(items))
         return len(items)

@@ -44,6 +44,25 @@ def match_observers(
     return matches
 
 
+def check_namesakes(
+    parsed: ParsedFile[ObserverRow], observers: Sequence[Observer], matches: dict[int, Observer]
+) -> None:
+    """A known name with another phone and station is either a namesake or the same person."""
+    codes_by_name = defaultdict(list)
+    for observer in _list_unmatched(observers, matches):
+        codes_by_name[normalize_name(observer.full_name)].append(observer.observer_code)
+    for row_number, row in parsed.rows.items():
+        codes = codes_by_name.get(normalize_name(row.full_name))
+        if codes and row_number not in matches and row.observer_code is None:
+            parsed.problems.add(
+                row_number,
+                "full_name",
+                row.full_name,
+                f"is also the name of observer {' and '.join(sorted(codes))}; give that "
+                "observer_code if this is the same person, or else pass --allow-namesakes",
+            )
+
+
 def _list_unmatched(observers: Sequence[Observer], matches: dict[int, Observer]) -> list[Observer]:
     matched_observers = set(matches.values())
     return [observer for observer in observers if observer not in matched_observers]

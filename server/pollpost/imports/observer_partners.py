@@ -1,6 +1,7 @@
 """Applies the `partner_code` column."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from pollpost.imports.observer_rows import ObserverRow
 from pollpost.imports.rows import ParsedFile
@@ -22,6 +23,28 @@ def check_partner_codes(
         elif row.partner_code == matches.get(row_number, row).observer_code:
             message = "is the observer's own code; give the partner's"
             parsed.problems.add(row_number, "partner_code", row.partner_code, message)
+
+
+def check_separated_partners(
+    parsed: ParsedFile[ObserverRow],
+    station_ids: dict[int, UUID],
+    stored: Sequence[Observer],
+    matches: dict[int, Observer],
+) -> None:
+    """An exported roster names every partner, which is outdated once one of the two is moved."""
+    by_code = {observer.observer_code: observer for observer in stored}
+    new_station_ids = {
+        observer: station_ids.get(row_number, observer.station_id)
+        for row_number, observer in matches.items()
+    }
+    for row_number, observer in matches.items():
+        partner = by_code.get(parsed.rows[row_number].partner_code or "")
+        if partner is None or partner.id != observer.partner_observer_id:
+            continue
+        is_apart = new_station_ids[observer] != new_station_ids.get(partner, partner.station_id)
+        if is_apart and observer.station_id == partner.station_id:
+            message = "this file moves the partners to different stations; empty the cell"
+            parsed.problems.add(row_number, "partner_code", partner.observer_code, message)
 
 
 def apply_partner_codes(

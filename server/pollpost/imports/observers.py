@@ -5,8 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from pollpost.imports.observer_matching import match_observers
-from pollpost.imports.observer_partners import apply_partner_codes, check_partner_codes
+from pollpost.imports.observer_matching import check_namesakes, match_observers
+from pollpost.imports.observer_partners import (
+    apply_partner_codes,
+    check_partner_codes,
+    check_separated_partners,
+)
 from pollpost.imports.observer_rows import ObserverRow, check_observer_rows, find_station_ids
 from pollpost.imports.rows import parse_file
 from pollpost.imports.schemas import ImportOptions, ObserverImportSummary
@@ -41,7 +45,10 @@ async def import_observers(
         stored = (await session.scalars(select(Observer))).all()
         check_observer_rows(parsed)
         matches = match_observers(parsed, station_ids, stored)
+        if not options.allow_namesakes:
+            check_namesakes(parsed, stored, matches)
         check_partner_codes(parsed, stored, matches)
+        check_separated_partners(parsed, station_ids, stored, matches)
         parsed.problems.raise_if_any()
 
         moved_ids = {

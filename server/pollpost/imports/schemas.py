@@ -18,6 +18,8 @@ class ImportOptions(StaffInputModel):
     """Needed for dates such as 03/04/2027."""
     phone_region: PhoneRegion | None = None
     """The country of numbers without a country code. Defaults to that of TEAM_PHONE."""
+    allow_namesakes: bool = False
+    """Create an account for a row that shares only its name with a stored observer."""
 
 
 class ImportSource(ApiModel):

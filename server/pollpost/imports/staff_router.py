@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Request
 
 from pollpost.auth.dependencies import require_coordinator
+from pollpost.child_processes import run_in_child_process
 from pollpost.dependencies import AppResources
 from pollpost.imports import observers, schedules, shifts, stations
 from pollpost.imports.schemas import (
@@ -37,25 +38,29 @@ async def _read_file(request: Request, options: ImportQuery) -> SourceFile:
 async def import_stations(
     request: Request, options: Options, resources: AppResources
 ) -> RecordImportSummary:
-    return await stations.import_stations(resources, await _read_file(request, options), options)
+    file = await _read_file(request, options)
+    return await run_in_child_process(stations.import_stations, resources.settings, file, options)
 
 
 @router.post("/observers", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)
 async def import_observers(
     request: Request, options: Options, resources: AppResources
 ) -> ObserverImportSummary:
-    return await observers.import_observers(resources, await _read_file(request, options), options)
+    file = await _read_file(request, options)
+    return await run_in_child_process(observers.import_observers, resources.settings, file, options)
 
 
 @router.post("/shifts", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)
 async def import_shifts(
     request: Request, options: Options, resources: AppResources
 ) -> ImportSummary:
-    return await shifts.import_shifts(resources, await _read_file(request, options), options)
+    file = await _read_file(request, options)
+    return await run_in_child_process(shifts.import_shifts, resources.settings, file, options)
 
 
 @router.post("/schedules", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)
 async def import_schedules(
     request: Request, options: Options, resources: AppResources
 ) -> ImportSummary:
-    return await schedules.import_schedules(resources, await _read_file(request, options), options)
+    file = await _read_file(request, options)
+    return await run_in_child_process(schedules.import_schedules, resources.settings, file, options)

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Path, Query
 
 from pollpost.auth.dependencies import require_coordinator
 from pollpost.auth.schemas import ObserverProfile
+from pollpost.child_processes import run_in_child_process
 from pollpost.csv_output import CsvResponse, create_csv_response
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.events.audience import Audience
@@ -72,4 +73,5 @@ async def reset_observer_password(code: ObserverCodePath, resources: AppResource
 @router.post("/credentials")
 async def reissue_credentials(audience: Audience, resources: AppResources) -> CredentialsList:
     """New passwords for those who have never signed in, such as after a lost import response."""
-    return CredentialsList(items=await accounts.reissue_credentials(resources, audience))
+    items = await run_in_child_process(accounts.reissue_credentials, resources.settings, audience)
+    return CredentialsList(items=items)

@@ -9,6 +9,7 @@ from pollpost.imports.tables import SourceFile
 
 OBSERVER_HEADER = "full_name,phone,station_number,municipality"
 ANA = "Ana,+48601000001,001,Northfield"
+ANA_NAMESAKE = "Ana,+48601999999,002,Northfield"
 BEN = "Ben,+48601000002,001,Northfield"
 CLEO = "Cleo,+48601000003,001,Northfield"
 

@@ -3,7 +3,7 @@ import stat
 
 import pytest
 
-from tests.imports.files import ANA, BEN, OBSERVER_HEADER
+from tests.imports.files import ANA, ANA_NAMESAKE, BEN, OBSERVER_HEADER
 
 pytestmark = pytest.mark.usefixtures("stations")
 
@@ -75,6 +75,14 @@ async def test_dry_run_writes_no_credentials_file(run_import, credentials_path):
 
     assert "Created: 1" in result.stdout
     assert not credentials_path.exists()
+
+
+async def test_allow_namesakes_creates_the_second_account(run_import, tmp_path):
+    await run_import(ANA)
+
+    result = await run_import(ANA_NAMESAKE, options=["--allow-namesakes"], output=tmp_path / "new")
+
+    assert "Created: 1" in result.stdout
 
 
 async def test_progress_is_shown(run_import):

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.factories import create_observer_headers, create_station
-from tests.imports.files import ANA, BEN, get_import_error, import_observer_rows
+from tests.imports.files import ANA, ANA_NAMESAKE, BEN, get_import_error, import_observer_rows
 
 pytestmark = pytest.mark.usefixtures("stations")
 
@@ -62,10 +62,28 @@ async def test_changed_row_updates_its_account(resources, row):
     assert (summary.created_count, summary.updated_count) == (0, 1)
 
 
-async def test_namesake_at_another_station_is_a_new_account(resources):
+async def test_known_name_with_another_phone_and_station_asks_for_the_code(resources):
+    [credentials] = (await import_observer_rows(resources, ANA)).credentials
+
+    error = await get_import_error(import_observer_rows(resources, ANA_NAMESAKE))
+
+    assert f"also the name of observer {credentials.observer_code}; give that" in error
+
+
+async def test_namesake_is_a_new_account_if_the_file_lists_both(resources):
     await import_observer_rows(resources, ANA)
 
-    summary = await import_observer_rows(resources, "Ana,+48601999999,002,Northfield")
+    summary = await import_observer_rows(resources, ANA, ANA_NAMESAKE)
+
+    assert summary.created_count == 1
+
+
+async def test_namesake_with_an_unused_code_is_a_new_account(resources):
+    await import_observer_rows(resources, ANA)
+
+    summary = await import_observer_rows(
+        resources, f"{ANA_NAMESAKE},K7M2P9XA", extra_columns="observer_code"
+    )
 
     assert summary.created_count == 1
 

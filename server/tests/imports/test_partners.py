@@ -69,6 +69,28 @@ async def test_moving_an_observer_ends_the_partnership(resources, load_partners)
     assert await load_partners() == {"Ana": None, "Ben": None}
 
 
+async def test_outdated_partner_code_of_a_moved_observer_is_refused(resources):
+    ben = f"{BEN},BBBBBBBB,AAAAAAAA"
+    await import_observer_rows(resources, f"{ANA},AAAAAAAA,BBBBBBBB", ben, extra_columns=COLUMNS)
+    moved_ana = "Ana,+48601000001,002,Northfield,AAAAAAAA,BBBBBBBB"
+
+    error = await get_import_error(
+        import_observer_rows(resources, moved_ana, ben, extra_columns=COLUMNS)
+    )
+
+    assert error.count("moves the partners to different stations") == 2
+
+
+async def test_partners_who_move_together_stay_partners(resources, load_partners):
+    rows = [f"{ANA},AAAAAAAA,BBBBBBBB", f"{BEN},BBBBBBBB,AAAAAAAA"]
+    await import_observer_rows(resources, *rows, extra_columns=COLUMNS)
+    moved_rows = [row.replace(",001,", ",002,") for row in rows]
+
+    await import_observer_rows(resources, *moved_rows, extra_columns=COLUMNS)
+
+    assert await load_partners() == {"Ana": "Ben", "Ben": "Ana"}
+
+
 @pytest.mark.parametrize(
     ("partner_code", "expected"), [("ZZZZZZZZ", "no observer has"), ("AAAAAAAA", "own code")]
 )

@@ -3,7 +3,9 @@ import re
 import pytest
 import segno
 
-from pollpost.packages.labels import LABELS_PER_PAGE
+from pollpost.errors import InvalidInputError
+from pollpost.events.audience import Audience
+from pollpost.packages.labels import LABELS_PER_PAGE, render_label_response
 from pollpost.roster.models import ObserverStatus
 from tests.factories import create_observer
 
@@ -34,6 +36,13 @@ async def test_labels_continue_on_a_second_page(resources, observer, get_sheet):
         await create_observer(resources, station_id=observer.station_id)
 
     assert (await get_sheet()).count("<section>") == 2
+
+
+async def test_too_many_labels_for_a_response_name_the_command(resources, observer, monkeypatch):
+    monkeypatch.setattr("pollpost.packages.labels.MAX_RESPONSE_LABEL_COUNT", 0)
+
+    with pytest.raises(InvalidInputError, match="pollpost export-package-labels"):
+        await render_label_response(resources, Audience(everyone=True))
 
 
 async def test_disabled_observer_gets_no_label(resources, get_sheet):

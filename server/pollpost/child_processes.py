@@ -1,0 +1,56 @@
+"""Runs CPU-heavy staff operations outside the API process, which must stay free for alarms.
+
+A thread would not do: it shares the GIL, the garbage collector's pauses and the memory.
+"""
+
+import asyncio
+import multiprocessing
+import os
+from collections.abc import Awaitable, Callable
+from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
+from functools import partial
+from typing import TypeVar, TypeVarTuple
+
+from pollpost.resources import Resources, open_resources
+from pollpost.settings import Settings
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+MAX_PROCESS_COUNT = 2
+NICENESS_INCREMENT = 10
+
+# The fork server starts on first use and imports the code once, so later children start quickly.
+_context = multiprocessing.get_context("forkserver")
+_context.set_forkserver_preload(["pollpost.routes"])
+
+# Starting a process blocks, so a thread starts and awaits each one.
+_supervisors = ThreadPoolExecutor(MAX_PROCESS_COUNT, thread_name_prefix="child-process")
+
+
+async def run_in_child_process(
+    operation: Callable[[Resources, *Arguments], Awaitable[Result]],
+    settings: Settings,
+    *arguments: *Arguments,
+) -> Result:
+    """Call `operation` with the child's own resources. Arguments, result and error are pickled."""
+
+    run_operation = partial(_run_operation, operation, settings, arguments)
+
+    def supervise_process() -> Result:
+        with ProcessPoolExecutor(1, _context, os.nice, (NICENESS_INCREMENT,)) as executor:
+            return executor.submit(run_operation).result()
+
+    return await asyncio.wrap_future(_supervisors.submit(supervise_process))
+
+
+def _run_operation(
+    operation: Callable[[Resources, *Arguments], Awaitable[Result]],
+    settings: Settings,
+    arguments: tuple[*Arguments],
+) -> Result:
+    async def run_with_resources() -> Result:
+        async with open_resources(settings) as resources:
+            return await operation(resources, *arguments)
+
+    return asyncio.run(run_with_resources())
