@@ -17,14 +17,14 @@ from seed.files import SEED_DIRECTORY, read_seed_file
 MUNICIPALITY = "Northgate"
 
 # Start and end, in minutes from now.
-SHIFT_WINDOWS = {"full": (-330, 600), "count": (300, 900)}
+SHIFT_WINDOWS = {"full": (-342, 648), "count": (318, 888)}
 
 SCHEDULE = [
-    (-330, "Arrive at the station", "Show your accreditation to the chair"),
-    (-300, "Polls open", ""),
+    (-342, "Arrive at the station", "Show your accreditation to the chair"),
+    (-312, "Polls open", ""),
     (-12, "Count the voters so far", "Ask the chair for the figure"),
-    (345, "Polls close", "Stay inside for the count"),
-    (600, "Photograph the official record", ""),
+    (348, "Polls close", "Stay inside for the count"),
+    (588, "Photograph the official record", ""),
 ]
 
 

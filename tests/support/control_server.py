@@ -19,6 +19,7 @@ from fastapi import APIRouter, Body
 from sqlalchemy import text
 from starlette.datastructures import Headers
 
+from pollpost.auth import passwords
 from pollpost.auth.models import StaffRole
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.main import create_app
@@ -118,6 +119,8 @@ async def list_media(resources: AppResources):
 
 
 def run_server(database_url, media_directory):
+    # Every test signs in, and the server's own tests cover the full hashing cost.
+    passwords._context.update(bcrypt_sha256__rounds=4, bcrypt_sha256__min_rounds=4)
     listener = socket.create_server(("127.0.0.1", 0))
     # Without it, Nagle's algorithm delays each response on a reused connection by 40 ms.
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
