@@ -1,6 +1,6 @@
 """Receiving a report. This is the election-day hot path, so it uses Core statements built once."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -12,24 +12,14 @@ from pollpost.auth.passwords import generate_code
 from pollpost.clock import get_current_time
 from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
 from pollpost.events.publishing import publish_incident
-from pollpost.reports.definition import parse_definition
-from pollpost.reports.models import Report, ReportForm, ReportFormVersion
+from pollpost.reports.form_lookup import FormRules, get_form_rules
+from pollpost.reports.models import Report
 from pollpost.reports.schemas import ReportReceipt, ReportSubmission
 from pollpost.reports.validation import validate_values
 from pollpost.resources import Resources
 
 GRACE_PERIOD = timedelta(minutes=30)
 
-_SELECT_FORM_VERSION = (
-    select(
-        ReportForm.opens_at,
-        ReportForm.closes_at,
-        ReportForm.is_repeatable,
-        ReportFormVersion.definition,
-    )
-    .join(ReportFormVersion, ReportFormVersion.form_id == ReportForm.id)
-    .where(ReportForm.id == bindparam("form_id"), ReportFormVersion.version == bindparam("version"))
-)
 _INSERT_REPORT = insert(Report).on_conflict_do_nothing(index_elements=[Report.id])
 _SELECT_REPORT = select(Report).where(Report.id == bindparam("id"))
 
@@ -39,17 +29,8 @@ async def submit_report(
 ) -> ReportReceipt:
     """Store the report once. A repeat returns the first receipt."""
     async with resources.autocommit_engine.connect() as connection:
-        result = await connection.execute(
-            _SELECT_FORM_VERSION,
-            {"form_id": submission.form_id, "version": submission.form_version},
-        )
-        form = result.first()
-        if form is None:
-            raise InvalidInputError(
-                f"formId {submission.form_id} has no formVersion {submission.form_version}",
-                code="unknown_form",
-            )
-        validation = validate_values(parse_definition(form.definition), submission.values)
+        form = await get_form_rules(connection, submission)
+        validation = validate_values(form.definition, submission.values)
         content = {
             "form_id": submission.form_id,
             "form_version": submission.form_version,
@@ -59,9 +40,7 @@ async def submit_report(
             "submitted_at": submission.submitted_at,
         }
 
-        refusal = _check_window(submission, form.opens_at, form.closes_at) or _check_values(
-            validation.errors
-        )
+        refusal = _check_window(submission, form) or _check_values(validation.errors)
         if refusal is None:
             receipt = ReportReceipt(
                 id=submission.id,
@@ -87,9 +66,8 @@ async def submit_report(
     return ReportReceipt.model_validate(stored)
 
 
-def _check_window(
-    submission: ReportSubmission, opens_at: datetime, closes_at: datetime
-) -> InvalidInputError | None:
+def _check_window(submission: ReportSubmission, form: FormRules) -> InvalidInputError | None:
+    opens_at, closes_at = form.opens_at, form.closes_at
     if get_current_time() < opens_at:
         return InvalidInputError(f"The form opens at {opens_at.isoformat()}", code="form_not_open")
     if submission.started_at >= closes_at:
