@@ -1,7 +1,8 @@
 """The ASGI factory: `uvicorn --factory pollpost.main:create_app`."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import gc
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -26,6 +27,16 @@ from pollpost.schemas import ErrorResponse
 from pollpost.settings import Settings
 
 
+@contextmanager
+def freeze_start_up_objects() -> Iterator[None]:
+    """Otherwise each full garbage collection scans every imported module, and requests wait."""
+    gc.freeze()
+    try:
+        yield
+    finally:
+        gc.unfreeze()
+
+
 def create_app(settings: Settings | None = None) -> FastAPI:
     """`settings` defaults to the environment, which is read at start-up."""
 
@@ -35,7 +46,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         async with open_resources(settings or Settings()) as resources:
             app.state.resources = resources
             async with run_event_hub(app, resources):
-                yield
+                with freeze_start_up_objects():
+                    yield
 
     # An upload spills to a temporary file past this size. The default is 1 MiB an upload.
     MultiPartParser.spool_max_size = UPLOAD_MEMORY_SIZE
