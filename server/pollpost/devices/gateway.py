@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-import httpx
 from pydantic import BaseModel
 
 from pollpost.devices.schemas import DevicePlatform
@@ -69,6 +68,9 @@ async def send_push(
     settings: Settings, event: PushedEvent, groups: Sequence[Recipients], expires_at: datetime
 ) -> list[PushFailure]:
     """Raise `httpx.HTTPError` if the gateway is unreachable or refuses the request."""
+    # Only the worker sends pushes; a module-level import would add 4 MB to every API process.
+    import httpx
+
     notifications = [
         {"platform": _PLATFORM_NUMBERS[group.platform], "tokens": group.tokens}
         | (

@@ -6,7 +6,6 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from openpyxl.cell.cell import ERROR_CODES
 from pydantic import BaseModel, ValidationError
 
 from pollpost.imports.cells import CellFormats, clean_text
@@ -20,6 +19,7 @@ from pollpost.settings import Settings
 
 Row = TypeVar("Row", bound=BaseModel)
 
+SPREADSHEET_ERROR_VALUES = ("#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A")
 MAX_SAMPLE_WORD_COUNT = 12
 
 _CONTROL_CHARACTER = re.compile("[\x00-\x09\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffd]")
@@ -149,7 +149,7 @@ def _read_values(
         if index < len(cells) and cells[index]
     }
     for column, value in values.items():
-        if value in ERROR_CODES:
+        if value in SPREADSHEET_ERROR_VALUES:
             problems.add(row_number, column, value, "is a formula error; correct the formula")
         elif _CONTROL_CHARACTER.search(value):
             problems.add(

@@ -1,4 +1,7 @@
-"""Turns the bytes of a CSV or XLSX file into rows of text."""
+"""Turns the bytes of a CSV or XLSX file into rows of text.
+
+clevercsv and openpyxl load on first use: they would add 13 MB to every API process.
+"""
 
 import csv
 import io
@@ -8,17 +11,17 @@ import zlib
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
+from typing import TYPE_CHECKING
 from xml.etree.ElementTree import ParseError
 
 import chardetng_py
-import clevercsv
-import openpyxl
 import webencodings
-from openpyxl.cell.cell import Cell, MergedCell
-from openpyxl.styles.numbers import is_datetime
-from openpyxl.worksheet.worksheet import Worksheet
 
 from pollpost.imports.errors import InvalidImportError
+
+if TYPE_CHECKING:
+    from openpyxl.cell.cell import Cell, MergedCell
+    from openpyxl.worksheet.worksheet import Worksheet
 
 MAX_FILE_BYTES = 20_000_000
 MAX_UNZIPPED_BYTES = 100_000_000
@@ -90,6 +93,8 @@ def _decode_text(file: SourceFile, encoding: str | None) -> tuple[str, str]:
 
 
 def _read_csv(file: SourceFile, encoding: str | None) -> Table:
+    import clevercsv
+
     text, encoding = _decode_text(file, encoding)
     if "\0" in text:
         line_number = text.count("\n", 0, text.index("\0")) + 1
@@ -124,6 +129,8 @@ def _check_row_count(file: SourceFile, row_count: int) -> None:
 
 
 def _read_workbook(file: SourceFile) -> list[Table]:
+    import openpyxl
+
     try:
         with zipfile.ZipFile(io.BytesIO(file.content)) as archive:
             unzipped_bytes = sum(member.file_size for member in archive.infolist())
@@ -142,7 +149,7 @@ def _read_workbook(file: SourceFile) -> list[Table]:
     ]
 
 
-def _read_sheet(file: SourceFile, sheet: Worksheet) -> Table:
+def _read_sheet(file: SourceFile, sheet: "Worksheet") -> Table:
     _check_row_count(file, sheet.max_row)
     if sheet.max_row * sheet.max_column > MAX_SHEET_CELL_COUNT:
         raise InvalidImportError(
@@ -158,7 +165,9 @@ def _read_sheet(file: SourceFile, sheet: Worksheet) -> Table:
     return Table(rows, sheet_name=sheet.title)
 
 
-def _format_cell(cell: Cell | MergedCell) -> str:
+def _format_cell(cell: "Cell | MergedCell") -> str:
+    from openpyxl.styles.numbers import is_datetime
+
     value = cell.value
     if value is None:
         return ""
