@@ -20,7 +20,7 @@ ENV PATH=/app/.venv/bin:$PATH \
 USER pollpost
 EXPOSE 8000
 # The keep-alive outlasts a proxy's, so that the proxy never reuses a connection that is closing.
+# An access log would take a fifth of the CPU and record observers' addresses.
 # A client's only WebSocket frame is its token, and compression would cost memory for each phone.
-CMD ["uvicorn", "--factory", "pollpost.main:create_app", "--host", "0.0.0.0", \
-     "--no-access-log", \
+CMD ["uvicorn", "--factory", "pollpost.main:create_app", "--host", "0.0.0.0", "--no-access-log", \
      "--timeout-keep-alive", "150", "--ws-max-size", "4096", "--ws-per-message-deflate", "false"]
