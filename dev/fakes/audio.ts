@@ -92,7 +92,9 @@ export function createFakeAudioRecorder(
   function prepare(): AudioRecording {
     const state = process.state.getState();
     if (state.permissions.microphone !== "granted") throw new Error("No microphone permission");
-    if (recording && recording.getStatus() !== "finished") throw new Error("Microphone in use");
+    if (state.isInCall && process.platform === "ios") throw new Error("A call has the microphone");
+    const status = recording?.getStatus();
+    if (status === "recording" || status === "silent") throw new Error("Microphone in use");
     assertFreeSpace(state);
     recording = createRecording(process, files);
     return recording;

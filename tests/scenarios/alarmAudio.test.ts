@@ -21,6 +21,8 @@ describe.each(["android", "ios"] as const)("the team's call on %s", (platform) =
     await scenario.advanceTo("11:10:10");
     scenario.phone.set({ isInCall: true, isLocked });
     await scenario.advanceTo("11:10:35");
+    // iOS refuses a replacement recorder during the call.
+    for (const error of scenario.takeLoggedErrors()) expect(error).toContain("A call has");
     return scenario;
   }
 
@@ -48,6 +50,32 @@ describe.each(["android", "ios"] as const)("the team's call on %s", (platform) =
       expect(await getAudibleSec(scenario.server)).toBeGreaterThan(28);
     },
   );
+
+  test("S4: recording resumes on a phone that was locked 25 s into the call", async () => {
+    const scenario = await startWithCall(false);
+    scenario.phone.lock();
+
+    scenario.phone.set({ isInCall: false });
+    await scenario.phone.advance(5 * SECOND_MS);
+
+    expect(getAudioStatus(scenario)).toBe("recording");
+  });
+});
+
+test("a recorder that does not resume after a call is replaced in the foreground", async () => {
+  const scenario = await startWithoutEvents({ platform: "ios" });
+  const { audioRecorder } = scenario.observer.services;
+  const { prepare } = audioRecorder;
+  jest
+    .spyOn(audioRecorder, "prepare")
+    .mockImplementationOnce(async () => ({ ...(await prepare()), resume() {} }));
+  await startAlarm(scenario);
+  scenario.phone.set({ isInCall: true });
+  scenario.phone.set({ isInCall: false });
+
+  await scenario.phone.advance(16 * SECOND_MS);
+
+  expect(getAudioStatus(scenario)).toBe("recording");
 });
 
 test("a chunk that follows an interruption has the time at which recording resumed", async () => {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { AudioRecording, AudioStatus } from "@/lib/device/audio";
-import { logError, runDetached } from "@/lib/log";
+import { logError, logFailure, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { createSerialRunner } from "@/lib/serialRunner";
@@ -46,21 +46,32 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
     return failedAt === null || hasElapsed(failedAt, clock.getTime(), RETRY_DELAY_MS);
   }
 
-  function getObstacle(): AudioCaptureStatus | null {
+  function getBlockingStatus(): AudioCaptureStatus | null {
     const isStorageFull = getAlarmStore(context).getState().isStorageFull || splitFailedAt !== null;
     if (isStorageFull) return "storageFull";
     const access = getAccess(context);
     return access && access.microphone !== "granted" ? "noPermission" : null;
   }
 
-  async function stopRecorder(recorder: AudioRecording): Promise<void> {
-    await recorder.stop().catch((error: unknown) => logError("Stopping the recorder", error));
+  function stopRecorder(recorder: AudioRecording): Promise<void> {
+    return logFailure("Stopping the recorder", recorder.stop());
+  }
+
+  async function closeOpenRecording(): Promise<void> {
+    if (open) await stopRecorder(open.recorder);
+    open = null;
+  }
+
+  function canStart(): boolean {
+    const isAvailable = lifecycle.isForeground() && playerCount === 0;
+    return isAvailable && getBlockingStatus() === null && isRetryDue(startFailedAt);
   }
 
   async function startRecording(alarmId: string): Promise<void> {
     let recorder: AudioRecording | undefined;
     try {
       recorder = await audioRecorder.prepare();
+      await closeOpenRecording();
       const id = addRecording(context, alarmId, recorder.path);
       recorder.start();
       open = { id, alarmId, recorder, status: "recording", lastHealthyAt: clock.getTime() };
@@ -83,9 +94,18 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   }
 
   /** A recorder that is stopped in the background cannot start again, so it is kept there. */
-  function needsReplacement({ status, lastHealthyAt }: OpenRecording): boolean {
-    if (status === "finished") return true;
+  function needsReplacement({ lastHealthyAt }: OpenRecording): boolean {
     return lifecycle.isForeground() && hasElapsed(lastHealthyAt, clock.getTime(), REPLACE_DELAY_MS);
+  }
+
+  /**
+   * An interrupted recorder stays until its replacement is prepared. iOS can refuse a new one
+   * during a call, and only the old one can resume on a phone that is locked by then.
+   */
+  function needsClosing(recording: OpenRecording): boolean {
+    const { alarmId, status } = recording;
+    if (alarmId !== getRunningAlarm(context)?.id || status === "finished") return true;
+    return status === "silent" && needsReplacement(recording);
   }
 
   function queueClosedChunks(): void {
@@ -101,9 +121,9 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   }
 
   function getStatus(): AudioCaptureStatus {
-    const obstacle = getObstacle();
+    const blockingStatus = getBlockingStatus();
     if (!getRunningAlarm(context)) return "starting";
-    if (obstacle) return obstacle;
+    if (blockingStatus) return blockingStatus;
     if (open?.status === "recording") {
       return open.recorder.isBackgroundCapable ? "recording" : "foregroundOnly";
     }
@@ -113,13 +133,9 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   const reconcile = createSerialRunner(async () => {
     await ensureAccessLoaded(context);
     if (open) checkRecorder(open);
-    if (open && (open.alarmId !== getRunningAlarm(context)?.id || needsReplacement(open))) {
-      await stopRecorder(open.recorder);
-      open = null;
-    }
+    if (open && needsClosing(open)) await closeOpenRecording();
     const alarm = getRunningAlarm(context);
-    const canStart = lifecycle.isForeground() && playerCount === 0 && getObstacle() === null;
-    if (alarm && !open && canStart && isRetryDue(startFailedAt)) await startRecording(alarm.id);
+    if (alarm && (!open || needsReplacement(open)) && canStart()) await startRecording(alarm.id);
     queueClosedChunks();
     store.setState({ status: getStatus() });
   });
