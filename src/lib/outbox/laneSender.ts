@@ -31,12 +31,20 @@ export interface LaneSender {
   skipNextBackoff(): void;
 }
 
+interface Acknowledgement<Context> {
+  handler: OutboxHandler<Context>;
+  items: Batch<OutboxRow>;
+  response: unknown;
+}
+
 /** Sends one lane's items in order, and sets a timer for the next retry. */
 export function createLaneSender<Context>(
   lane: Lane,
   { database, clock, handlers, getContext, onChange }: OutboxOptions<Context>,
   isPaused: () => boolean,
 ): LaneSender {
+  // With storage full these stay in memory, so that their items neither repeat nor block the lane.
+  const unstored = new Set<Acknowledgement<Context>>();
   let sendingIds: string[] = [];
   let isBackoffSkipped = false;
   let cancelTimer: (() => void) | undefined;
@@ -62,6 +70,24 @@ export function createLaneSender<Context>(
     });
   }
 
+  function storeAcknowledgement(acknowledgement: Acknowledgement<Context>): void {
+    const { handler, items, response } = acknowledgement;
+    const ids = items.map(({ id }) => id);
+    try {
+      database.transaction(() => {
+        deleteItems(database, ids);
+        handler.storeResponse?.(getContext(), items, response);
+      });
+    } catch (error) {
+      if (!unstored.has(acknowledgement)) logError(`Acknowledging kind=${handler.kind}`, error);
+      unstored.add(acknowledgement);
+      return;
+    }
+    unstored.delete(acknowledgement);
+    onChange();
+    handler.onAcknowledged?.(getContext(), items, response);
+  }
+
   async function sendBatch(first: OutboxRow): Promise<void> {
     const handler = getHandler(first.kind);
     const siblings = listSiblings(database, first, (handler.batchSize ?? 1) - 1);
@@ -71,11 +97,7 @@ export function createLaneSender<Context>(
     onChange();
     try {
       const response = await handler.send(getContext(), items);
-      database.transaction(() => {
-        deleteItems(database, sendingIds);
-        handler.storeResponse?.(getContext(), items, response);
-      });
-      handler.onAcknowledged?.(getContext(), items, response);
+      storeAcknowledgement({ handler, items, response });
     } catch (error) {
       recordFailure(handler, first, error);
     } finally {
@@ -86,10 +108,13 @@ export function createLaneSender<Context>(
 
   /** Returns the time until the next retry, or null if there is none to wait for. */
   async function sendDueItems(): Promise<number | null> {
+    for (const acknowledgement of unstored) storeAcknowledgement(acknowledgement);
     while (!isPaused()) {
       const now = clock.getTime();
-      const item = findDueItem(database, lane, now);
+      const acknowledgedIds = [...unstored].flatMap(({ items }) => items.map(({ id }) => id));
+      const item = findDueItem(database, lane, now, acknowledgedIds);
       if (!item) {
+        if (unstored.size > 0) return getRetryDelayMs(lane, 1);
         const nextAttemptAt = findNextAttemptTime(database, lane, now);
         return nextAttemptAt === null ? null : nextAttemptAt - now;
       }

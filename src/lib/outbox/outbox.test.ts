@@ -197,3 +197,39 @@ describe("failures", () => {
     expect(outbox.listStatuses()).toEqual([]);
   });
 });
+
+describe("with storage full", () => {
+  async function sendTwoItems() {
+    const report = createHandler("report", { onAcknowledged: jest.fn() });
+    const { phone, outbox } = await setUp(report);
+    outbox.enqueue(report, { id: "a", payload: {} });
+    outbox.enqueue(report, { id: "b", payload: {} });
+    phone.set({ isStorageFull: true });
+    const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+    await phone.advance(120_000);
+    expect(consoleError).toHaveBeenCalledTimes(2);
+    consoleError.mockRestore();
+    return { phone, outbox, report };
+  }
+
+  test("each item is sent once", async () => {
+    const { report } = await sendTwoItems();
+
+    expect(listSentIds(report)).toEqual([["a"], ["b"]]);
+  });
+
+  test("onAcknowledged waits for the commit", async () => {
+    const { report } = await sendTwoItems();
+
+    expect(report.onAcknowledged).not.toHaveBeenCalled();
+  });
+
+  test("the acknowledgements are stored once there is free space", async () => {
+    const { phone, outbox } = await sendTwoItems();
+
+    phone.set({ isStorageFull: false });
+    await phone.advance(30_000);
+
+    expect(outbox.listStatuses()).toEqual([]);
+  });
+});

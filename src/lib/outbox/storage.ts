@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, min, notExists, or } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, lte, min, notExists, notInArray, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
 import { outboxItems } from "@/lib/db/schema/core";
@@ -23,14 +23,20 @@ export function listItems(database: Database, kind?: string): OutboxRow[] {
 }
 
 /** Returns the first queued item of `lane` that is due and whose parent is acknowledged. */
-export function findDueItem(database: Database, lane: Lane, now: number): OutboxRow | undefined {
+export function findDueItem(
+  database: Database,
+  lane: Lane,
+  now: number,
+  excludedIds: string[],
+): OutboxRow | undefined {
   // A last attempt in the future means that the phone's clock moved back.
   const isDue = or(lte(outboxItems.nextAttemptAt, now), gt(outboxItems.lastAttemptAt, now));
+  const isIncluded = notInArray(outboxItems.id, excludedIds);
   const parent = database.select().from(parents).where(eq(parents.id, outboxItems.parentId));
   return database
     .select()
     .from(outboxItems)
-    .where(and(eq(outboxItems.lane, lane), isQueued, isDue, notExists(parent)))
+    .where(and(eq(outboxItems.lane, lane), isQueued, isDue, isIncluded, notExists(parent)))
     .orderBy(outboxItems.priority, outboxItems.sequence)
     .limit(1)
     .get();
