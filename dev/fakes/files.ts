@@ -53,6 +53,7 @@ export function createFakeFiles(
       deleteFile(path) {
         if (process.isAlive()) documents.delete(path);
       },
+      deleteTemporaryFiles: () => temporaryFiles.clear(),
     },
     writeTemporaryFile(bytes) {
       assertFreeSpace(process.state.getState());

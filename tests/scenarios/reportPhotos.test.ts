@@ -110,3 +110,12 @@ describe("with storage full", () => {
     expect(editor.store.getState().answers.sheet).toBeUndefined();
   });
 });
+
+test("signing out deletes the camera's file of a photo that was never accepted", async () => {
+  const scenario = await startWithForm();
+  const { uri } = await capturePhoto(scenario);
+
+  await scenario.runtime.session.signOut();
+
+  await expect(scenario.phone.app.services.compressImage(uri)).rejects.toThrow("ENOENT");
+});

@@ -12,6 +12,8 @@ export interface Files {
   listFiles(directory: string): string[];
   /** Does nothing if there is no such file. */
   deleteFile(path: string): void;
+  /** Deletes what the camera and `compressImage` left in the cache. Call it while neither runs. */
+  deleteTemporaryFiles(): void;
 }
 
 export interface UploadRequest {

@@ -4,7 +4,7 @@ import { startReminders } from "@/lib/reminders/reminders";
 
 import { countSendableDrafts } from "./entries";
 import { photoHandler, reportHandler } from "./handlers";
-import { deleteOrphanFiles } from "./photos";
+import { deleteOrphanFiles, deleteRejectedPhotos } from "./photos";
 import { pullForms } from "./pull";
 import { deleteDeliveredReports } from "./storage";
 
@@ -13,11 +13,13 @@ export const reportsFeature: Feature = {
   pulls: { forms: pullForms },
   start(context) {
     deleteOrphanFiles(context);
+    deleteRejectedPhotos(context);
     return startReminders(context);
   },
   countSendableDrafts,
-  clearCache({ database }) {
-    deleteDeliveredReports(database);
-    deleteUnusedForms(database);
+  clearCache(context) {
+    deleteDeliveredReports(context.database);
+    deleteUnusedForms(context.database);
+    deleteRejectedPhotos(context);
   },
 };

@@ -90,3 +90,13 @@ export function deleteOrphanFiles(context: ObserverContext): void {
     if (!usedPaths.has(path)) deleteFile(context, path);
   }
 }
+
+/** Deletes the camera's files of photos that were retaken, or never accepted. */
+export function deleteRejectedPhotos(context: ObserverContext): void {
+  try {
+    context.services.files.deleteTemporaryFiles();
+  } catch (error) {
+    // The system can clear the cache at the same moment, and that must not fail a start.
+    logError("Deleting temporary files", error);
+  }
+}

@@ -1,3 +1,5 @@
+import { Directory, File } from "expo-file-system";
+
 import { files, uploadFile } from "./files";
 
 const mockFile = {
@@ -14,7 +16,7 @@ jest.mock("expo-file-system", () => ({
   File: jest.fn((...segments) => ({ ...mockFile, uri: segments.join("/") })),
   Directory: jest.fn(() => ({ exists: false })),
   FileMode: { ReadOnly: "r" },
-  Paths: { document: "file:///documents" },
+  Paths: { cache: "file:///cache", document: "file:///documents" },
   UploadType: { MULTIPART: 1 },
 }));
 
@@ -76,6 +78,16 @@ test("readBytes closes the handle when the read fails", () => {
 
 test("a missing directory has no files", () => {
   expect(files.listFiles("photos")).toEqual([]);
+});
+
+test("deleteTemporaryFiles deletes the files in the camera's cache directory", () => {
+  const photo = Object.assign(Object.create(File.prototype), mockFile);
+  jest.mocked(Directory).mockImplementationOnce(() => ({ exists: true, list: () => [photo] }));
+
+  files.deleteTemporaryFiles();
+
+  expect(Directory).toHaveBeenNthCalledWith(1, "file:///cache", "Camera");
+  expect(photo.delete).toHaveBeenCalledTimes(1);
 });
 
 test("an upload is multipart, in a foreground session", async () => {

@@ -2,6 +2,13 @@ import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
 
 import type { Files, UploadFile } from "../files";
 
+/** Where expo-camera and expo-image-manipulator write, in the cache directory of both systems. */
+const TEMPORARY_DIRECTORY_NAMES = ["Camera", "ImageManipulator"];
+
+function listDirectory(directory: Directory): File[] {
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -33,14 +40,16 @@ export const files: Files = {
   writeBytes: (path, bytes) => getFileWithParent(path).write(bytes),
   listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    const entries = directory.exists ? directory.list() : [];
-    return entries
-      .filter((entry) => entry instanceof File)
-      .map((file) => `${directoryPath}/${file.name}`);
+    return listDirectory(directory).map((file) => `${directoryPath}/${file.name}`);
   },
   deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+  },
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      for (const file of listDirectory(new Directory(Paths.cache, name))) file.delete();
+    }
   },
 };
 
