@@ -55,6 +55,17 @@ describe("autosave", () => {
     const [photo] = listPhotos(scenario.observer.database);
     expect(listPhotoFiles(scenario)).toEqual([getPhotoPath(scenario.observer, photo.id)]);
   });
+
+  test("an editor drops the answers and photos that a second editor discarded", async () => {
+    const scenario = await startWithForm();
+    const editor = fillForm(scenario);
+    await addPhotos(scenario, editor, 1);
+    openEditor(scenario).discard();
+
+    editor.reloadDraft();
+
+    expect(editor.store.getState().answers).toEqual({});
+  });
 });
 
 describe("with storage full", () => {

@@ -12,7 +12,7 @@ import type { ObserverContext } from "@/lib/observer/context";
 
 import { deleteDraft, type DraftChange, queueReport, saveDraft } from "./drafts";
 import { type CapturedPhoto, deletePhotoFiles, storePhotoFile } from "./photos";
-import { findDraft } from "./storage";
+import { findDraft, type Report } from "./storage";
 
 export interface EditorState {
   /** What the observer typed, which is ahead of the stored draft while `saveStatus` is `failed`. */
@@ -24,6 +24,8 @@ export interface EditorState {
   /** The report's id, once it is queued. Nothing can be changed from then on. */
   submittedId: string | null;
 }
+
+type StoredState = Pick<EditorState, "answers" | "evaluation" | "saveStatus">;
 
 type SubmitResult =
   | { status: "invalid"; firstFieldId: string }
@@ -58,8 +60,7 @@ export function createReportEditor(
   const target = { formId, formVersion, definition };
   const draft = findDraft(database, formId);
   const store = createStore<EditorState>(() => ({
-    ...buildAnswerState(draft?.answers ?? {}),
-    saveStatus: draft ? "saved" : "unstarted",
+    ...buildStoredState(draft),
     hasTriedToSend: false,
     submittedId: null,
   }));
@@ -69,6 +70,11 @@ export function createReportEditor(
 
   function buildAnswerState(answers: Answers): Pick<EditorState, "answers" | "evaluation"> {
     return { answers, evaluation: evaluateAnswers(definition, answers) };
+  }
+
+  function buildStoredState(storedDraft: Report | undefined): StoredState {
+    const saveStatus = storedDraft ? "saved" : "unstarted";
+    return { ...buildAnswerState(storedDraft?.answers ?? {}), saveStatus };
   }
 
   function getPhase(time: number): WindowPhase {
@@ -131,10 +137,11 @@ export function createReportEditor(
   }
 
   function reloadDraft(): void {
+    const { saveStatus, submittedId } = store.getState();
+    if (saveStatus === "failed" || submittedId) return;
     const storedDraft = findDraft(database, formId);
-    if (!storedDraft || store.getState().saveStatus === "failed") return;
-    startedAt = storedDraft.startedAt;
-    store.setState({ ...buildAnswerState(storedDraft.answers), saveStatus: "saved" });
+    startedAt = storedDraft?.startedAt;
+    store.setState(buildStoredState(storedDraft));
   }
 
   function submit({ isSumAccepted } = { isSumAccepted: false }): SubmitResult {
@@ -170,7 +177,7 @@ export function createReportEditor(
       return;
     }
     startedAt = undefined;
-    store.setState({ ...buildAnswerState({}), saveStatus: "unstarted", hasTriedToSend: false });
+    store.setState({ ...buildStoredState(undefined), hasTriedToSend: false });
   }
 
   return { definition, store, setAnswer, addPhoto, retrySave, reloadDraft, submit, discard };
