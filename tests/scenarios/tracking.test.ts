@@ -120,6 +120,17 @@ describe("tracking", () => {
 
     expect(getLocationTask(scenario)).toBeNull();
   });
+
+  test("a task that outlived its sign-out stops at the next start", async () => {
+    const scenario = await startTracking();
+    const { location } = scenario.observer.services;
+    jest.spyOn(location, "stopUpdates").mockResolvedValue(undefined);
+    await scenario.runtime.session.signOut();
+
+    await scenario.launch({ isHeadless: true });
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
 });
 
 describe("tracking that is turned on in the background", () => {

@@ -87,6 +87,8 @@ export function createSessionManager(
     if (!observerId) {
       // The iOS keychain outlives a reinstall, and the settings do not.
       runDetached("Deleting a leftover token", tokens.delete());
+      // The location task outlives a process that was killed during sign-out.
+      runDetached("Stopping a leftover location task", services.location.stopUpdates());
       store.setState({ status: "signedOut", observer: null });
       return;
     }
