@@ -8,7 +8,7 @@ function createFakeStorage(
   items: Map<string, string>,
   assertAccessible: () => void,
 ): KeyValueStorage {
-  function access<Result>(operation: () => Result): Promise<Result> {
+  function accessStorage<Result>(operation: () => Result): Promise<Result> {
     return process.call(() => {
       assertAccessible();
       return operation();
@@ -16,13 +16,13 @@ function createFakeStorage(
   }
 
   return {
-    getItem: (key) => access(() => items.get(key) ?? null),
+    getItem: (key) => accessStorage(() => items.get(key) ?? null),
     setItem: (key, value) =>
-      access(() => {
+      accessStorage(() => {
         assertFreeSpace(process.state.getState());
         items.set(key, value);
       }),
-    removeItem: (key) => access(() => void items.delete(key)),
+    removeItem: (key) => accessStorage(() => void items.delete(key)),
   };
 }
 

@@ -27,7 +27,7 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
   const [score, setScore] = useState<QuizScore | null>(null);
   const [isSaveFailed, setIsSaveFailed] = useState(false);
 
-  function save(write: () => void): void {
+  function runWrite(write: () => void): void {
     try {
       write();
       setIsSaveFailed(false);
@@ -42,11 +42,11 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
     const newAnswers = { ...answers, [question.id]: selectedIds };
     observer.services.playHaptic("selection");
     setAnswers(newAnswers);
-    save(() => storeDraftAnswers(observer.database, quiz.id, newAnswers));
+    runWrite(() => storeDraftAnswers(observer.database, quiz.id, newAnswers));
   }
 
   function submit(): void {
-    save(() => {
+    runWrite(() => {
       const newScore = submitAttempt(observer, { lessonId, quiz, answers });
       observer.services.playHaptic(newScore.isPassed ? "success" : "warning");
       setScore(newScore);

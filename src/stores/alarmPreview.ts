@@ -1,4 +1,4 @@
 import { create } from "zustand";
 
-/** Whether the alarm screen has its place for the camera picture in view. */
+/** Whether the alarm screen is showing the area reserved for the camera preview. */
 export const useAlarmPreview = create(() => ({ isShown: false }));

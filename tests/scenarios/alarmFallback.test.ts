@@ -13,7 +13,7 @@ import {
 const listSms = ({ phone }) => phone.state.getState().composedSms;
 
 describe("the SMS", () => {
-  test("S3: with every request hanging, the composer opens once, at 10 s", async () => {
+  test("S3: with every request hanging, the composer opens at 10 s", async () => {
     const scenario = await startWithoutEvents();
     scenario.phone.set({ networkMode: "hanging" });
     await startAlarm(scenario);
@@ -22,8 +22,17 @@ describe("the SMS", () => {
     expect(listSms(scenario)).toHaveLength(0);
     await scenario.phone.advance(100);
     expect(listSms(scenario)).toHaveLength(1);
+  });
+
+  test("S3: the composer does not open again when the observer returns from it", async () => {
+    const scenario = await startWithoutEvents();
+    scenario.phone.set({ networkMode: "hanging" });
+    await startAlarm(scenario);
+    await scenario.phone.advance(10 * SECOND_MS);
+
     scenario.phone.returnToApp();
     await scenario.phone.advance(MINUTE_MS);
+
     expect(listSms(scenario)).toHaveLength(1);
   });
 
@@ -196,7 +205,7 @@ describe("full storage", () => {
     expect(scenario.observer.safety.audio.store.getState().status).toBe("storageFull");
   });
 
-  test("recording starts once there is room", async () => {
+  test("recording starts once there is free space", async () => {
     const scenario = await startWithFullStorage();
 
     scenario.phone.set({ isStorageFull: false });
@@ -219,7 +228,7 @@ describe("full storage", () => {
     expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("Sync step"));
   });
 
-  test("audio recorded before the storage filled uploads once there is room", async () => {
+  test("audio recorded before the storage filled uploads once there is free space", async () => {
     const scenario = await startWithoutEvents();
     await startAlarm(scenario);
     await scenario.phone.advance(27 * SECOND_MS);

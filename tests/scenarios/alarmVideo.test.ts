@@ -2,7 +2,7 @@ import { stopAlarm } from "@/lib/sos/alarm";
 import { getEvidence } from "@tests/support/securityTeam";
 import { SECOND_MS, startAlarm, startArming, startWithoutEvents } from "@tests/support/sos";
 
-/** Plays the screen's part: mounts a camera view whenever the runtime asks for one. */
+/** Mounts a camera view whenever the runtime requests one, as the screen does. */
 async function startWithCameraView(openCamera = (phone) => phone.app.camera.open("video")) {
   const scenario = await startWithoutEvents();
   const { video } = scenario.observer.safety;

@@ -13,7 +13,7 @@ const MESSAGE_EVENT = { type: "message", messageId: "1", title: "Title", body: "
 const countSyncs = (scenario) => listRequests(scenario, /^GET \/me$/).length;
 const listNotifications = ({ phone }) => phone.state.getState().shownNotifications;
 
-/** Signs in with sockets whose server end the test plays. */
+/** Signs in with sockets whose incoming frames the test controls. */
 async function startWithFakeSockets() {
   const scenario = await startScenario();
   const sockets = [];

@@ -83,14 +83,14 @@ const stepArbitrary = fc.oneof(
 );
 
 /** Copies each outbox item as it is stored, so the copy outlives kills and acknowledgements. */
-function createLedger({ database }) {
-  database.run(sql`CREATE TABLE ledger (id TEXT, kind TEXT, payload TEXT)`);
-  database.run(sql`CREATE TRIGGER copy_to_ledger AFTER INSERT ON outbox_items
-    BEGIN INSERT INTO ledger VALUES (new.id, new.kind, new.payload); END`);
+function createOutboxLog({ database }) {
+  database.run(sql`CREATE TABLE outbox_log (id TEXT, kind TEXT, payload TEXT)`);
+  database.run(sql`CREATE TRIGGER copy_to_outbox_log AFTER INSERT ON outbox_items
+    BEGIN INSERT INTO outbox_log VALUES (new.id, new.kind, new.payload); END`);
 }
 
 function listCapturedIds({ database }) {
-  const rows = database.all(sql`SELECT id, kind, payload FROM ledger`);
+  const rows = database.all(sql`SELECT id, kind, payload FROM outbox_log`);
   const listIds = (pattern) => rows.filter(({ kind }) => pattern.test(kind)).map(({ id }) => id);
   const pointIds = rows.map(({ payload }) => JSON.parse(payload).point?.id).filter(Boolean);
   return {
@@ -115,7 +115,7 @@ function duplicateWrites({ network }) {
   });
 }
 
-async function finishDay(scenario, model) {
+async function drainOutbox(scenario, model) {
   // An alarm without signal opens the SMS composer, behind which Android fires no timers.
   scenario.phone.returnToApp();
   if (scenario.observer.safety.isAlarmRunning()) stopAlarm(scenario.observer);
@@ -138,14 +138,14 @@ test.each(runs.map((steps, index) => [index, steps]))(
     const model = { formId: data.items[0].id, reports: [], faultRemovers: [] };
     await scenario.signIn();
     mountVideoCamera(scenario);
-    createLedger(scenario.observer);
+    createOutboxLog(scenario.observer);
     duplicateWrites(phone);
 
     for (const [name, argument] of steps) {
       await ACTIONS[name](scenario, model, argument);
       await phone.waitForIdle();
     }
-    await finishDay(scenario, model);
+    await drainOutbox(scenario, model);
 
     const capturedIds = listCapturedIds(scenario.observer);
     for (const [table, expectedIds] of Object.entries(capturedIds)) {

@@ -8,7 +8,7 @@ let scenario: Scenario;
 
 const getStatus = () => getPackageStatus(scenario.observer);
 
-async function scan(payload = scenario.account.packageCode) {
+async function scanCode(payload = scenario.account.packageCode) {
   const result = await scanPackage(scenario.observer, payload);
   await scenario.phone.waitForIdle();
   return result;
@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 test("a scan made offline reaches the server with the time of the scan", async () => {
   scenario.phone.set({ networkMode: "offline" });
-  await scan();
+  await scanCode();
   await scenario.advanceTo("11:12");
 
   scenario.phone.set({ networkMode: "online" });
@@ -37,7 +37,7 @@ test("a scan made offline reaches the server with the time of the scan", async (
 
 test("a pull keeps a receipt that is still in the outbox", async () => {
   scenario.phone.network.injectFault("POST /package-receipts", "loseRequest", Infinity);
-  await scan();
+  await scanCode();
 
   await scenario.observer.sync();
 
@@ -45,23 +45,23 @@ test("a pull keeps a receipt that is still in the outbox", async () => {
 });
 
 test("a repeat scan keeps the first confirmation", async () => {
-  await scan();
+  await scanCode();
   await scenario.advanceTo("11:11");
 
-  expect(await scan()).toBe("alreadyConfirmed");
+  expect(await scanCode()).toBe("alreadyConfirmed");
   expect(getStatus().scannedAt).toBe(getTimeAt("11:10"));
 });
 
 test("two scans at once queue one receipt", async () => {
   scenario.phone.set({ networkMode: "offline" });
 
-  await Promise.all([scan(), scan()]);
+  await Promise.all([scanCode(), scanCode()]);
 
   expect(scenario.observer.outbox.listStatuses("package-receipt")).toHaveLength(1);
 });
 
 test("a reinstall restores the confirmation", async () => {
-  await scan();
+  await scanCode();
   scenario.phone.uninstall();
   await scenario.launch();
 
@@ -73,17 +73,17 @@ test("a reinstall restores the confirmation", async () => {
 test("a scan that the server refuses is no longer shown as confirmed", async () => {
   await replacePackageOnServer();
 
-  await scan();
+  await scanCode();
 
   expect(getStatus().state).toBe("refused");
 });
 
 test("scanning the right package stops a refused scan from blocking sign-out", async () => {
   await replacePackageOnServer();
-  await scan();
+  await scanCode();
   await scenario.observer.sync();
 
-  await scan(NEW_PACKAGE_CODE);
+  await scanCode(NEW_PACKAGE_CODE);
 
   expect(getSignOutBlockers(scenario.observer).isBlocked).toBe(false);
 });

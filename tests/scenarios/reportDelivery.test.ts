@@ -67,10 +67,10 @@ describe("lost requests and kills", () => {
   );
 });
 
-describe("a connection that is cut during photo 2 of 3", () => {
+describe("a connection that is lost at photo 2 of 3", () => {
   const hashBytes = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
-  async function cutSecondUpload() {
+  async function interruptSecondUpload() {
     const scenario = await startWithForm();
     const editor = fillForm(scenario);
     await addPhotos(scenario, editor, 3);
@@ -88,20 +88,20 @@ describe("a connection that is cut during photo 2 of 3", () => {
   }
 
   test("R4: the report has 1 of 3 photos sent", async () => {
-    const { scenario } = await cutSecondUpload();
+    const { scenario } = await interruptSecondUpload();
 
     const expected = { state: "photosPending", sentPhotoCount: 1, photoCount: 3 };
     expect(getFirstEntry(scenario).delivery).toMatchObject(expected);
   });
 
   test("R4: sign-out is blocked", async () => {
-    const { scenario } = await cutSecondUpload();
+    const { scenario } = await interruptSecondUpload();
 
     expect(getSignOutBlockers(scenario.observer).isBlocked).toBe(true);
   });
 
   test("R4: in the end the server holds three whole files and no other", async () => {
-    const { scenario, hashes } = await cutSecondUpload();
+    const { scenario, hashes } = await interruptSecondUpload();
 
     await setNetworkMode(scenario, "online");
 
@@ -110,7 +110,7 @@ describe("a connection that is cut during photo 2 of 3", () => {
   });
 
   test("only the acknowledged photo's file is deleted", async () => {
-    const { scenario } = await cutSecondUpload();
+    const { scenario } = await interruptSecondUpload();
 
     expect(listPhotoFiles(scenario)).toHaveLength(2);
   });

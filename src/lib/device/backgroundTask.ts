@@ -1,11 +1,11 @@
-import { logError } from "@/lib/log";
+import { logFailure } from "@/lib/log";
 
 import type { DeviceClock } from "./clock";
 
 /** Android ends a background job after 15 seconds. */
 const TASK_TIMEOUT_MS = 12_000;
 
-/** Resolves when `work` has ended or the time is up, and never rejects. Late work runs on. */
+/** Resolves when `work` has ended or timed out, and never rejects. Late work runs on. */
 export type RunBackgroundTask = (name: string, work: () => Promise<void>) => Promise<void>;
 
 /**
@@ -26,7 +26,7 @@ export function createBackgroundTaskRunner(clock: DeviceClock): RunBackgroundTas
   return async (name, work) => {
     const current = (period ??= startPeriod());
     current.taskCount += 1;
-    await Promise.race([work().catch((error: unknown) => logError(name, error)), current.deadline]);
+    await Promise.race([logFailure(name, work()), current.deadline]);
     current.taskCount -= 1;
     if (current.taskCount > 0) return;
     current.cancel();

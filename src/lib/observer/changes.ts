@@ -4,11 +4,9 @@ export type Topic =
   | "messages"
   | "outbox"
   | "package"
-  | "permissions"
   | "pulls"
   | "reports"
   | "sos"
-  | "tracking"
   | "training";
 
 export interface Changes {

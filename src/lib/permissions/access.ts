@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
-import { logError } from "@/lib/log";
+import { logFailure } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 
@@ -32,9 +32,7 @@ export async function refreshAccess(context: ObserverContext): Promise<DeviceAcc
 /** Resolves once `getAccess` has a value. It never rejects: capture then tries without one. */
 export async function ensureAccessLoaded(context: ObserverContext): Promise<void> {
   if (getAccess(context)) return;
-  await refreshAccess(context).catch((error: unknown) =>
-    logError("Reading the permissions", error),
-  );
+  await logFailure("Reading the permissions", refreshAccess(context));
 }
 
 /** Shows the system prompt for a permission, or the system settings if `prompt` is null. */

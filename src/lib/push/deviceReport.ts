@@ -56,11 +56,6 @@ export function reportDevice(context: ObserverContext): Promise<void> {
   return getReporter(context).send();
 }
 
-function nameChannels(context: ObserverContext): Promise<void> {
-  const names = i18n.t("permissions.channels", { returnObjects: true });
-  return context.services.notifications.setChannelNames(names);
-}
-
 /** Reports each change at once. The next sync repeats a report that fails. */
 export function startDeviceReports(
   context: ObserverContext,
@@ -83,14 +78,9 @@ export function startDeviceReports(
     reportChange();
   }
 
-  function handleLanguageChange(): void {
-    runDetached("Naming the notification channels", nameChannels(context));
-    reportChange();
-  }
-
-  i18n.on("languageChanged", handleLanguageChange);
+  i18n.on("languageChanged", reportChange);
   const subscriptions = [
-    () => i18n.off("languageChanged", handleLanguageChange),
+    () => i18n.off("languageChanged", reportChange),
     getAccessStore(context).subscribe(reportChange),
     locationStore.subscribe(({ mode }) => {
       reporter.trackingMode = mode === "unavailable" ? "off" : mode;
@@ -104,7 +94,7 @@ export function startDeviceReports(
       reporter.acknowledgedJson = null;
     }),
   ];
-  handleLanguageChange();
+  reportChange();
   runDetached("Registering for push", registerForPush());
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,7 +1,7 @@
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { Socket } from "@/lib/device/socket";
 import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 const FIRST_RECONNECT_DELAY_MS = 2_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;

@@ -18,7 +18,7 @@ export type DeliveryState =
   | "sent"
   | "sentLate";
 
-/** How far a submitted report and its photos have got. */
+/** The delivery progress of a submitted report and its photos. */
 export interface Delivery {
   state: DeliveryState;
   /** The API's error code, while the state is `failed` or `stopped`. */

@@ -1,6 +1,7 @@
 import { createApi } from "@/lib/api/client";
 import { ApiError, isRequestError } from "@/lib/api/errors";
 import { readData } from "@/lib/api/responses";
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { DeviceServices } from "@/lib/device/services";
 import { logFailure } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
@@ -59,7 +60,7 @@ export function createTokens(services: DeviceServices): Tokens {
     write,
     delete: deleteToken,
     async refreshIfDue({ observerId, api, authorization }) {
-      if (!cached || Math.abs(clock.getTime() - cached.issuedAt) < REFRESH_INTERVAL_MS) return;
+      if (!cached || !hasElapsed(cached.issuedAt, clock.getTime(), REFRESH_INTERVAL_MS)) return;
       const { token } = await readData(api.client.POST("/auth/refresh"));
       if (authorization.getState().isAuthorized) await write(observerId, token);
     },

@@ -18,7 +18,7 @@ export function raiseAlarm(context: ObserverContext): void {
   saveAlarm(context, createAlarm(context.services.createId(), context.serverClock.getTime()));
 }
 
-/** Discards an alarm that is still arming. The server never hears of it. */
+/** Discards an alarm that is still arming. No request is sent for it. */
 export function cancelAlarm(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
   if (alarm?.state !== "arming") return;
@@ -29,7 +29,7 @@ export function cancelAlarm(context: ObserverContext): void {
  * Returns the latest fix as a point if one is due. The throttle runs on the fixes' own times, so
  * no fix goes twice, and the first fresh fix follows an old one at once.
  */
-function takePoint(
+function createDuePoint(
   context: ObserverContext,
   { lastSlotAt }: Alarm,
 ): { point: Point; slotAt: number } | null {
@@ -43,7 +43,7 @@ function takePoint(
 
 function activateAlarm(context: ObserverContext, alarm: Alarm): void {
   const { id } = alarm;
-  const first = takePoint(context, alarm);
+  const first = createDuePoint(context, alarm);
   const payload = { id, startedAt: new Date(alarm.startedAt).toISOString(), point: first?.point };
   getUrgentQueue(context).enqueue(alarmStartHandler, { id, payload });
   const activatedAt = context.serverClock.getTime();
@@ -60,7 +60,7 @@ export function activateAlarmIfDue(context: ObserverContext): void {
 
 export function storeAlarmPointIfDue(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
-  const next = alarm && isActivated(alarm) && takePoint(context, alarm);
+  const next = alarm && isActivated(alarm) && createDuePoint(context, alarm);
   if (!next) return;
   getUrgentQueue(context).enqueue(alarmPointHandler, {
     id: next.point.id,
@@ -83,7 +83,7 @@ export function stopAlarm(context: ObserverContext): void {
   updateAlarm(context, alarm.id, { state: "resolved", resolvedBy: "observer", endedAt });
 }
 
-/** Ends the alarm on this phone only. It stays open for the team, since nobody said it is over. */
+/** Ends the alarm on this phone only. It stays open for the team, since no stop request is sent. */
 export function abandonAlarm(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
   if (!alarm) return;

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { hasElapsed, isRetryDue } from "@/lib/clock/elapsed";
 import type { AudioRecording, AudioStatus } from "@/lib/device/audio";
 import { logError, logFailure, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { createSerialRunner } from "@/lib/serialRunner";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { addRecording, restartChunkTime, splitRecordings } from "./audioChunks";
@@ -42,10 +42,6 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   let startFailedAt: number | null = null;
   let splitFailedAt: number | null = null;
 
-  function isRetryDue(failedAt: number | null): boolean {
-    return failedAt === null || hasElapsed(failedAt, clock.getTime(), RETRY_DELAY_MS);
-  }
-
   function getBlockingStatus(): AudioCaptureStatus | null {
     const isStorageFull = getAlarmStore(context).getState().isStorageFull || splitFailedAt !== null;
     if (isStorageFull) return "storageFull";
@@ -64,7 +60,7 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
 
   function canStart(): boolean {
     const isAvailable = lifecycle.isForeground() && playerCount === 0;
-    return isAvailable && getBlockingStatus() === null && isRetryDue(startFailedAt);
+    return isAvailable && getBlockingStatus() === null && isRetryDue(startFailedAt, clock.getTime(), RETRY_DELAY_MS);
   }
 
   async function startRecording(alarmId: string): Promise<void> {
@@ -109,8 +105,9 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   }
 
   function queueClosedChunks(): void {
-    // A clip must not overtake an alarm that is waiting in memory.
-    if (!isRetryDue(splitFailedAt) || !getUrgentQueue(context).isEmpty()) return;
+    if (!isRetryDue(splitFailedAt, clock.getTime(), RETRY_DELAY_MS)) return;
+    // A clip must not be sent before an alarm that is waiting in memory.
+    if (!getUrgentQueue(context).isEmpty()) return;
     try {
       splitRecordings(context, open && { id: open.id, isGrowing: open.status !== "interrupted" });
       splitFailedAt = null;

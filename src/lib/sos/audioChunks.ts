@@ -1,8 +1,8 @@
 import { eq } from "drizzle-orm";
 
+import { hasElapsed } from "@/lib/clock/elapsed";
 import { audioRecordings } from "@/lib/db/schema/sos";
 import type { ObserverContext } from "@/lib/observer/context";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 import { type AdtsChunk, MAX_FRAME_LENGTH, measureAdtsChunk } from "./adts";
 import { findAlarm } from "./alarmState";

@@ -1,6 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { alarms } from "@/lib/db/schema/sos";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 export const HOLD_DURATION_MS = 2_000;
 export const ARMING_DURATION_MS = 3_000;

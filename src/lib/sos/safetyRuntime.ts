@@ -1,14 +1,15 @@
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { LocationFix } from "@/lib/device/location";
 import { logError, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { getAccess, getAccessStore, refreshAccess } from "@/lib/permissions/access";
+import { startChannelNameUpdates } from "@/lib/push/channels";
 import { startDeviceReports } from "@/lib/push/deviceReport";
 import { startEventListener } from "@/lib/push/eventListener";
 import { loadLastKnownFix, storeFix } from "@/lib/tracking/fixes";
 import { listOpenRequestIds } from "@/lib/tracking/locationRequests";
 import { createLocationUpdates, type LocationDemand } from "@/lib/tracking/locationUpdates";
 import { updateOpenAppNotification } from "@/lib/tracking/openAppNotification";
-import { hasElapsed } from "@/lib/tracking/throttle";
 import { storeTrackingPoint } from "@/lib/tracking/trackingPoints";
 import {
   disableTracking,
@@ -60,7 +61,7 @@ function getTickIntervalMs(context: ObserverContext): number | null {
 }
 
 export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
-  const { clock, lifecycle, location, network } = context.services;
+  const { clock, lifecycle, location, network, notifications } = context.services;
   let isStopped = false;
   let timer: { intervalMs: number; cancel(): void } | null = null;
   let accessReadAt = 0;
@@ -117,6 +118,7 @@ export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
   });
   const subscriptions = [
     events.stop,
+    startChannelNameUpdates(notifications),
     startDeviceReports(context, capture.location.store),
     location.subscribe(handleFix),
     network.subscribe(requestTick),

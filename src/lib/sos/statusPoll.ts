@@ -1,7 +1,7 @@
 import { isRequestError } from "@/lib/api/errors";
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { ObserverContext } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 import { pullAlarmStatus } from "./alarmHandlers";
 import { getRunningAlarm } from "./alarmState";

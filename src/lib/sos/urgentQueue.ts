@@ -1,18 +1,18 @@
 import { isRequestError } from "@/lib/api/errors";
+import { isRetryDue } from "@/lib/clock/elapsed";
 import { logError } from "@/lib/log";
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 import { getRetryDelayMs } from "@/lib/outbox/backoff";
 import type { OutboxItem } from "@/lib/outbox/types";
 import { createSerialRunner } from "@/lib/serialRunner";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 interface Entry {
   store(): void;
   send(): Promise<unknown>;
 }
 
-/** The way into the outbox for an alarm's requests. With storage full, it sends from memory. */
+/** Enqueues an alarm's requests in the outbox. With storage full, it sends from memory. */
 interface UrgentQueue {
   enqueue<Payload>(handler: SendHandler<Payload>, item: OutboxItem<Payload>): void;
   /** Moves the requests in memory to the outbox if it takes them, and sends them otherwise. */
@@ -41,9 +41,8 @@ function createUrgentQueue(context: ObserverContext): UrgentQueue {
 
   async function flush(): Promise<void> {
     moveToOutbox();
-    const retryDelayMs = getRetryDelayMs("urgent", 1);
-    const isWaiting = failedAt !== null && !hasElapsed(failedAt, clock.getTime(), retryDelayMs);
-    if (isWaiting || !context.authorization.getState().isAuthorized) return;
+    const isDue = isRetryDue(failedAt, clock.getTime(), getRetryDelayMs("urgent", 1));
+    if (!isDue || !context.authorization.getState().isAuthorized) return;
     try {
       for (const entry of entries) {
         await entry.send();

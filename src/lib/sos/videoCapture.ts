@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { hasElapsed, isRetryDue } from "@/lib/clock/elapsed";
 import type { VideoCamera } from "@/lib/device/views";
 import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { getAccess } from "@/lib/permissions/access";
-import { hasElapsed } from "@/lib/tracking/throttle";
 
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { enqueueClip, getClipPath } from "./clips";
@@ -130,8 +130,8 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
   function reconcile(): void {
     if (session) return superviseSession(session);
     const alarmId = getAlarmIdToRecord();
-    const isRetryDue = failedAt === null || hasElapsed(failedAt, clock.getTime(), RETRY_DELAY_MS);
-    if (alarmId === null || !isRetryDue || store.getState().isViewMounted) return;
+    const isDue = isRetryDue(failedAt, clock.getTime(), RETRY_DELAY_MS);
+    if (alarmId === null || !isDue || store.getState().isViewMounted) return;
     session = { alarmId, camera: null, isStopping: false, stepStartedAt: clock.getTime() };
     sessionCount += 1;
     store.setState({ viewKey: sessionCount });

@@ -17,7 +17,7 @@ export interface SignOutBlockers {
 export function getSignOutBlockers(observer: ObserverRuntime): SignOutBlockers {
   const statuses = observer.outbox.listStatuses();
   const isWaiting = ({ state }: OutboxStatus): boolean => state === "queued" || state === "sending";
-  // The photos of a refused report wait for it, and share its fate.
+  // The photos of a refused report cannot be sent before it, so they do not count as waiting.
   const refusedIds = new Set<string | null>(
     statuses.filter((status) => !isWaiting(status)).map(({ id }) => id),
   );

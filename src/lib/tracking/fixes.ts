@@ -1,12 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Schemas } from "@/lib/api/types";
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { LocationFix } from "@/lib/device/location";
 import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 
-import { hasElapsed } from "./throttle";
 
 const FRESH_FIX_MAX_AGE_MS = 20_000;
 

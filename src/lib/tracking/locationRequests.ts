@@ -1,12 +1,12 @@
 import { readData } from "@/lib/api/responses";
 import type { Schemas } from "@/lib/api/types";
+import { hasElapsed } from "@/lib/clock/elapsed";
 import { logError } from "@/lib/log";
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 import { refreshAccess } from "@/lib/permissions/access";
 
 import { createPoint, getLatestFix, isFresh, storeFix } from "./fixes";
-import { hasElapsed } from "./throttle";
 import { getTrackingState, updateTrackingState } from "./trackingState";
 
 const FIX_TIMEOUT_MS = 60_000;
@@ -29,7 +29,7 @@ export const locationAnswerHandler: SendHandler<Answer> = {
 };
 
 /** `startedAt` is null unless a wait for a fix is in progress. */
-const getSearch = definePerObserver((): { startedAt: number | null } => ({ startedAt: null }));
+const getFixWait = definePerObserver((): { startedAt: number | null } => ({ startedAt: null }));
 
 export function listOpenRequestIds(context: ObserverContext): string[] {
   const { session, answeredRequestIds } = getTrackingState(context);
@@ -40,7 +40,7 @@ export function listOpenRequestIds(context: ObserverContext): string[] {
 }
 
 function answerOpenRequests(context: ObserverContext, createAnswer: () => Answer): void {
-  getSearch(context).startedAt = null;
+  getFixWait(context).startedAt = null;
   for (const id of listOpenRequestIds(context)) {
     context.outbox.enqueue(locationAnswerHandler, { id, payload: createAnswer() });
     const ids = [id, ...getTrackingState(context).answeredRequestIds];
@@ -48,7 +48,7 @@ function answerOpenRequests(context: ObserverContext, createAnswer: () => Answer
   }
 }
 
-async function findAnswer(context: ObserverContext): Promise<() => Answer> {
+async function prepareAnswer(context: ObserverContext): Promise<() => Answer> {
   const access = await refreshAccess(context);
   const isPermitted =
     access.location === "granted" &&
@@ -59,8 +59,8 @@ async function findAnswer(context: ObserverContext): Promise<() => Answer> {
   return () => ({ point: createPoint(context, fix) });
 }
 
-async function searchAndAnswer(context: ObserverContext): Promise<void> {
-  const createAnswer = await findAnswer(context).catch((error: unknown) => {
+async function answerWithFreshFix(context: ObserverContext): Promise<void> {
+  const createAnswer = await prepareAnswer(context).catch((error: unknown) => {
     logError("Getting a fix for a location request", error);
     return (): Answer => ({ reason: "no_fix" });
   });
@@ -69,18 +69,18 @@ async function searchAndAnswer(context: ObserverContext): Promise<void> {
 
 /** Answers each open request with a fresh point, or with the reason that there is none. */
 export async function answerLocationRequests(context: ObserverContext): Promise<void> {
-  const search = getSearch(context);
+  const fixWait = getFixWait(context);
   const now = context.serverClock.getTime();
   const fix = getLatestFix(context);
 
   if (listOpenRequestIds(context).length === 0) {
-    search.startedAt = null;
+    fixWait.startedAt = null;
   } else if (fix && isFresh(context, fix)) {
     answerOpenRequests(context, () => ({ point: createPoint(context, fix) }));
-  } else if (search.startedAt === null) {
-    search.startedAt = now;
-    await searchAndAnswer(context);
-  } else if (hasElapsed(search.startedAt, now, FIX_TIMEOUT_MS)) {
+  } else if (fixWait.startedAt === null) {
+    fixWait.startedAt = now;
+    await answerWithFreshFix(context);
+  } else if (hasElapsed(fixWait.startedAt, now, FIX_TIMEOUT_MS)) {
     answerOpenRequests(context, () => ({ reason: "no_fix" }));
   }
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { hasElapsed } from "@/lib/clock/elapsed";
 import type { LocationMode, LocationUpdateOptions } from "@/lib/device/location";
 import { i18n } from "@/lib/i18n/i18n";
 import { logError } from "@/lib/log";
@@ -8,7 +9,6 @@ import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { canLocate } from "@/lib/permissions/requirements";
 import { createSerialRunner } from "@/lib/serialRunner";
 
-import { hasElapsed } from "./throttle";
 
 const RETRY_DELAY_MS = 15_000;
 

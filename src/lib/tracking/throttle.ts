@@ -1,10 +1,7 @@
+import { hasElapsed } from "@/lib/clock/elapsed";
+
 /** A fix that arrives at 14.9 s must count for a 15-second interval. */
 const TOLERANCE_RATIO = 0.1;
-
-/** True once `durationMs` has passed since `since`, or if the clock was set back that far. */
-export function hasElapsed(since: number, now: number, durationMs: number): boolean {
-  return Math.abs(now - since) >= durationMs;
-}
 
 /** `lastSlotAt` is what `getSlotTime` returned for the previous point, or null before the first. */
 export function isPointDue(lastSlotAt: number | null, now: number, intervalMs: number): boolean {

@@ -59,7 +59,7 @@ function getChangeTime({ changedAt }: TrackingSession): number {
   return changedAt === null ? 0 : Date.parse(changedAt);
 }
 
-/** Applies the server's state, unless a later one overtook its response. */
+/** Applies the server's state, unless the stored state has a later `changedAt`. */
 export function applyTrackingSession(context: ObserverContext, session: TrackingSession): void {
   const current = getTrackingState(context);
   const elapsedMs = getChangeTime(session) - getChangeTime(current.session);

@@ -2,7 +2,7 @@ import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { Schemas } from "@/lib/api/types";
 
-/** What the team last asked of this phone, and how far the phone has got, in a single row. */
+/** The server's tracking state, the throttle's state and the answered requests, in a single row. */
 export const trackingStates = sqliteTable("tracking_states", {
   id: integer("id").primaryKey(),
   session: text("session", { mode: "json" }).$type<Schemas["TrackingState"]>().notNull(),

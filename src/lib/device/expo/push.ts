@@ -13,7 +13,9 @@ import type { WakeApp } from "./wakeApp";
 const TASK_NAME = "push";
 
 function isRemote({ request: { trigger } }: Notifications.Notification): boolean {
-  return trigger !== null && "type" in trigger && trigger.type === "push";
+  // iOS gives no trigger for a local notification that is shown at once.
+  if (!trigger) return false;
+  return "type" in trigger && trigger.type === "push";
 }
 
 /** In the foreground the app shows its own notification for an event, so a push shows none. */
@@ -39,7 +41,7 @@ async function register(): Promise<string | null> {
 export function createPushService(wakeApp: WakeApp): PushService {
   const messages = createListeners<PushPayload>();
 
-  function deliver(readPayload: () => PushPayload): Promise<void> {
+  function deliverPayload(readPayload: () => PushPayload): Promise<void> {
     return wakeApp("Handling a push", () => messages.emit(readPayload()));
   }
 
@@ -48,7 +50,7 @@ export function createPushService(wakeApp: WakeApp): PushService {
     async ({ data, error }) => {
       if (error) return logError("The push task", error);
       const json = "actionIdentifier" in data ? undefined : data.data.dataString;
-      if (json) await deliver(() => JSON.parse(json));
+      if (json) await deliverPayload(() => JSON.parse(json));
       return Notifications.BackgroundNotificationTaskResult.NewData;
     },
   );
@@ -56,7 +58,7 @@ export function createPushService(wakeApp: WakeApp): PushService {
   Notifications.setNotificationHandler({ handleNotification: chooseForegroundBehavior });
   // iOS runs the task only for a push marked content-available.
   Notifications.addNotificationReceivedListener((notification) => {
-    if (isRemote(notification)) void deliver(() => notification.request.content.data ?? {});
+    if (isRemote(notification)) void deliverPayload(() => notification.request.content.data ?? {});
   });
 
   return { register, onMessage: messages.subscribe, onTap: listenToTaps() };
