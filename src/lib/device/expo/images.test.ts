@@ -2,7 +2,9 @@ import { ImageManipulator } from "expo-image-manipulator";
 
 import { compressImage } from "./images";
 
-jest.mock("expo-file-system", () => ({ File: jest.fn(() => ({ delete() {} })) }));
+const mockFile = { bytes: jest.fn(), delete: jest.fn() };
+
+jest.mock("expo-file-system", () => ({ File: jest.fn(() => mockFile) }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },
@@ -19,6 +21,11 @@ function loadImage(uprightSize: { width: number; height: number }) {
   });
   return { release, saveAsync };
 }
+
+beforeEach(() => {
+  mockFile.bytes.mockResolvedValue(Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+  mockFile.delete.mockClear();
+});
 
 test("R14: a portrait photo is saved at 1536 by 2048", async () => {
   loadImage({ width: 3000, height: 4000 });
@@ -40,4 +47,12 @@ test("both images and their context are released when saving fails", async () =>
 
   await expect(compressImage("file:///cache/1.jpg")).rejects.toThrow("Disk full");
   expect(release).toHaveBeenCalledTimes(3);
+});
+
+test("a truncated JPEG is refused, and its source is kept", async () => {
+  loadImage({ width: 1000, height: 800 });
+  mockFile.bytes.mockResolvedValue(Uint8Array.of(0xff, 0xd8, 0x00));
+
+  await expect(compressImage("file:///cache/1.jpg")).rejects.toThrow("truncated");
+  expect(mockFile.delete).not.toHaveBeenCalled();
 });

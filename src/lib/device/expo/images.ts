@@ -3,6 +3,13 @@ import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipula
 
 import { type CompressImage, getCompressedSize, JPEG_QUALITY } from "../images";
 
+/** When storage fills during the write, Android reports success and leaves a truncated file. */
+async function assertCompleteJpeg(uri: string): Promise<void> {
+  const bytes = await new File(uri).bytes();
+  const hasEndMarker = bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+  if (!hasEndMarker) throw new Error(`The JPEG at uri=${uri} is truncated`);
+}
+
 export const compressImage: CompressImage = async (sourceUri) => {
   const context = ImageManipulator.manipulate(sourceUri);
   const images: ImageRef[] = [];
@@ -21,6 +28,7 @@ export const compressImage: CompressImage = async (sourceUri) => {
     if (isTooLarge) context.resize(size);
     const image = isTooLarge ? await renderImage() : original;
     const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    await assertCompleteJpeg(result.uri);
     new File(sourceUri).delete();
     return result;
   } finally {
