@@ -5,7 +5,7 @@ import { MissingFileError, NetworkError } from "./errors";
 
 const UPLOAD = { route: "/photos", filePath: "a.jpg", mimeType: "image/jpeg", fields: { id: "a" } };
 
-async function setUp(overrides = {}) {
+async function createTestApi(overrides = {}) {
   const phone = await createPhoneWithoutServer();
   const services = { ...phone.launch(), ...overrides };
   services.files.writeBytes(UPLOAD.filePath, new Uint8Array(8));
@@ -13,7 +13,7 @@ async function setUp(overrides = {}) {
 }
 
 test("a request that ignores its abort signal still times out after 30 s", async () => {
-  const { phone, api } = await setUp({ fetch: () => new Promise(() => {}) });
+  const { phone, api } = await createTestApi({ fetch: () => new Promise(() => {}) });
   const outcome = api.client.GET("/me").catch((error) => error);
 
   await phone.advance(30_000);
@@ -22,7 +22,7 @@ test("a request that ignores its abort signal still times out after 30 s", async
 });
 
 test("a background tick times a request out while timers are stopped", async () => {
-  const { phone, api } = await setUp();
+  const { phone, api } = await createTestApi();
   phone.set({ networkMode: "hanging", isLocked: true });
   const outcome = api.urgentClient.GET("/tracking").catch((error) => error);
   await phone.advance(10_000);
@@ -33,7 +33,7 @@ test("a background tick times a request out while timers are stopped", async () 
 });
 
 test("an upload that keeps making progress does not time out", async () => {
-  const { phone, services, api } = await setUp({
+  const { phone, services, api } = await createTestApi({
     uploadFile: ({ onProgress }) =>
       new Promise((resolve) => {
         services.clock.setInterval(onProgress, 50_000);
@@ -48,7 +48,7 @@ test("an upload that keeps making progress does not time out", async () => {
 });
 
 test("an upload whose file is gone fails without a request", async () => {
-  const { phone, api } = await setUp();
+  const { phone, api } = await createTestApi();
 
   await expect(api.upload({ ...UPLOAD, filePath: "gone.jpg" })).rejects.toThrow(MissingFileError);
   expect(phone.network.requests).toEqual([]);

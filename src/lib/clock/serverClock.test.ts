@@ -10,7 +10,7 @@ async function launchClock(phone) {
   return createServerClock(clock, await openDatabase("observer"));
 }
 
-async function setUp() {
+async function createTestClock() {
   const phone = await createPhoneWithoutServer();
   const serverClock = await launchClock(phone);
   serverClock.setServerTime(SERVER_TIME);
@@ -18,7 +18,7 @@ async function setUp() {
 }
 
 test("time runs on from the server's time", async () => {
-  const { phone, serverClock } = await setUp();
+  const { phone, serverClock } = await createTestClock();
 
   await phone.advance(5000);
 
@@ -26,7 +26,7 @@ test("time runs on from the server's time", async () => {
 });
 
 test("the correction survives a restart", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createTestClock();
 
   const restartedClock = await launchClock(phone);
 
@@ -34,7 +34,7 @@ test("the correction survives a restart", async () => {
 });
 
 test("setting the phone's clock back does not turn back the time", async () => {
-  const { phone, serverClock } = await setUp();
+  const { phone, serverClock } = await createTestClock();
 
   phone.set({ clockSkewMs: -2 * HOUR_MS });
 

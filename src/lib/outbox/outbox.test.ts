@@ -15,7 +15,7 @@ async function launchOutbox(phone, handlers) {
   return { outbox, database };
 }
 
-async function setUp(...handlers) {
+async function createTestOutbox(...handlers) {
   const phone = await createPhoneWithoutServer();
   const { outbox, database } = await launchOutbox(phone, handlers);
   async function enqueue(handler, id, parentId = null) {
@@ -28,7 +28,7 @@ async function setUp(...handlers) {
 describe("delivery", () => {
   test("an acknowledged item leaves the outbox", async () => {
     const report = createHandler("report");
-    const { outbox, enqueue } = await setUp(report);
+    const { outbox, enqueue } = await createTestOutbox(report);
 
     await enqueue(report, "a");
 
@@ -37,7 +37,7 @@ describe("delivery", () => {
 
   test("an item whose transaction rolls back is never sent", async () => {
     const report = createHandler("report");
-    const { phone, outbox, database } = await setUp(report);
+    const { phone, outbox, database } = await createTestOutbox(report);
 
     expect(() =>
       database.transaction((transaction) => {
@@ -52,7 +52,7 @@ describe("delivery", () => {
 
   test("an item that was being sent at a kill is queued after the restart", async () => {
     const report = createHandler("report", { send: neverSettle });
-    const { phone, enqueue } = await setUp(report);
+    const { phone, enqueue } = await createTestOutbox(report);
     await enqueue(report, "a");
 
     const { outbox } = await launchOutbox(phone, [report]);
@@ -62,7 +62,7 @@ describe("delivery", () => {
 
   test("a paused outbox sends nothing", async () => {
     const report = createHandler("report");
-    const { outbox, enqueue } = await setUp(report);
+    const { outbox, enqueue } = await createTestOutbox(report);
     outbox.pause();
 
     await enqueue(report, "a");
@@ -76,7 +76,7 @@ describe("order", () => {
     const report = createHandler("report");
     const photo = createHandler("photo", { lane: "media" });
     report.send.mockRejectedValueOnce(new NetworkError());
-    const { phone, enqueue } = await setUp(report, photo);
+    const { phone, enqueue } = await createTestOutbox(report, photo);
     await enqueue(report, "a");
     await enqueue(photo, "b", "a");
     expect(photo.send).not.toHaveBeenCalled();
@@ -89,7 +89,7 @@ describe("order", () => {
   test("a hung upload does not delay an urgent item", async () => {
     const clip = createHandler("clip", { lane: "media", send: neverSettle });
     const point = createHandler("point", { lane: "urgent" });
-    const { enqueue } = await setUp(clip, point);
+    const { enqueue } = await createTestOutbox(clip, point);
     await enqueue(clip, "a");
 
     await enqueue(point, "b");
@@ -101,7 +101,7 @@ describe("order", () => {
     const send = jest.fn();
     const video = createHandler("video", { lane: "media", priority: 2, send });
     const audio = createHandler("audio", { lane: "media", priority: 0, send });
-    const { outbox, enqueue } = await setUp(video, audio);
+    const { outbox, enqueue } = await createTestOutbox(video, audio);
 
     outbox.enqueue(video, { id: "video", payload: {} });
     await enqueue(audio, "audio");
@@ -111,7 +111,7 @@ describe("order", () => {
 
   test("a batch holds at most batchSize items, all with one parent", async () => {
     const point = createHandler("point", { batchSize: 2 });
-    const { outbox, enqueue } = await setUp(point);
+    const { outbox, enqueue } = await createTestOutbox(point);
 
     outbox.enqueue(point, { id: "a", payload: {}, parentId: "first" });
     outbox.enqueue(point, { id: "b", payload: {}, parentId: "second" });
@@ -126,7 +126,7 @@ describe("failures", () => {
   async function measureRetryTimesSec(lane, durationSec) {
     const times = [];
     const handler = createHandler("item", { lane });
-    const { phone, enqueue } = await setUp(handler);
+    const { phone, enqueue } = await createTestOutbox(handler);
     handler.send.mockImplementation(async () => {
       times.push(phone.app.services.clock.getMonotonicTime() / 1000);
       throw new NetworkError();
@@ -154,7 +154,7 @@ describe("failures", () => {
     [new MissingFileError(), "failed"],
   ])("failure %# leaves the item in its expected state", async (error, expectedState) => {
     const report = createHandler("report", { send: jest.fn().mockRejectedValue(error) });
-    const { outbox, enqueue } = await setUp(report);
+    const { outbox, enqueue } = await createTestOutbox(report);
 
     await enqueue(report, "a");
 
@@ -164,7 +164,7 @@ describe("failures", () => {
   test("an always-retried item stays queued after a refusal", async () => {
     const alarm = createHandler("alarm", { isAlwaysRetried: true });
     alarm.send.mockRejectedValue(new ApiError(422, "invalid_input", ""));
-    const { outbox, enqueue } = await setUp(alarm);
+    const { outbox, enqueue } = await createTestOutbox(alarm);
 
     await enqueue(alarm, "a");
 
@@ -175,7 +175,7 @@ describe("failures", () => {
     let failRequest;
     const report = createHandler("report");
     report.send.mockReturnValueOnce(new Promise((_resolve, reject) => (failRequest = reject)));
-    const { outbox, enqueue } = await setUp(report);
+    const { outbox, enqueue } = await createTestOutbox(report);
     await enqueue(report, "a");
 
     const retry = outbox.retryQueued();
@@ -188,7 +188,7 @@ describe("failures", () => {
   test("a retry is due after the phone's clock moves back", async () => {
     const report = createHandler("report");
     report.send.mockRejectedValueOnce(new NetworkError());
-    const { phone, outbox, enqueue } = await setUp(report);
+    const { phone, outbox, enqueue } = await createTestOutbox(report);
     await enqueue(report, "a");
 
     phone.set({ clockSkewMs: -2 * 60 * 60 * 1000 });
@@ -201,7 +201,7 @@ describe("failures", () => {
 describe("with storage full", () => {
   async function sendTwoItems() {
     const report = createHandler("report", { onAcknowledged: jest.fn() });
-    const { phone, outbox } = await setUp(report);
+    const { phone, outbox } = await createTestOutbox(report);
     outbox.enqueue(report, { id: "a", payload: {} });
     outbox.enqueue(report, { id: "b", payload: {} });
     phone.set({ isStorageFull: true });

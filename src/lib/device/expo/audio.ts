@@ -85,7 +85,7 @@ function createRecording(recorder: NativeRecorder, isBackgroundCapable: boolean)
   };
 }
 
-async function prepare(): Promise<AudioRecording> {
+async function prepareRecording(): Promise<AudioRecording> {
   // Android's foreground service needs a notification; without the permission, preparing throws.
   const isBackgroundCapable =
     Platform.OS === "ios" || (await Notifications.getPermissionsAsync()).granted;
@@ -110,4 +110,4 @@ async function prepare(): Promise<AudioRecording> {
   }
 }
 
-export const audioRecorder: AudioRecorder = { prepare };
+export const audioRecorder: AudioRecorder = { prepare: prepareRecording };

@@ -31,7 +31,7 @@ async function chooseForegroundBehavior(
   };
 }
 
-async function register(): Promise<string | null> {
+async function getPushToken(): Promise<string | null> {
   if (Platform.OS === "android" && !Constants.expoConfig?.android?.googleServicesFile) return null;
   // The device token goes to the organisation's own gateway; an Expo token would involve Expo.
   return (await Notifications.getDevicePushTokenAsync()).data;
@@ -61,5 +61,5 @@ export function createPushService(wakeApp: WakeApp): PushService {
     if (isRemote(notification)) void deliverPayload(() => notification.request.content.data ?? {});
   });
 
-  return { register, onMessage: messages.subscribe, onTap: listenToTaps() };
+  return { register: getPushToken, onMessage: messages.subscribe, onTap: listenToTaps() };
 }
