@@ -4,7 +4,7 @@ test("a regional tag selects its language", () => {
   expect(selectLanguage([null, "fr-CA"])).toBe("fr");
 });
 
-test("a language that the app lacks gives way to the phone's next one", () => {
+test("a language that the app lacks falls back to the phone's next one", () => {
   expect(selectLanguage(["sr-Latn-RS", "es-419", "en-US"])).toBe("es");
 });
 

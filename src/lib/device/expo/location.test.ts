@@ -27,7 +27,7 @@ function createPosition(timestamp: number, accuracy = 12) {
   return { coords: { latitude: 1, longitude: 2, accuracy }, timestamp };
 }
 
-function setUp() {
+function createTestLocation() {
   const location = createLocation((_name, work) => work());
   const executor = jest.mocked(TaskManager.defineTask).mock.lastCall[1];
   return { location, runTask: (...locations) => executor({ data: { locations }, error: null }) };
@@ -47,7 +47,7 @@ beforeEach(() => {
 
 describe("startUpdates", () => {
   test("on Android asks for fixes of a stationary phone, in a foreground service", async () => {
-    await setUp().location.startUpdates(SOS);
+    await createTestLocation().location.startUpdates(SOS);
 
     expect(getTaskOptions()).toEqual({
       accuracy: ExpoLocation.Accuracy.BestForNavigation,
@@ -64,7 +64,7 @@ describe("startUpdates", () => {
   test("on iOS never pauses, and shows the indicator", async () => {
     jest.replaceProperty(Platform, "OS", "ios");
 
-    await setUp().location.startUpdates(SOS);
+    await createTestLocation().location.startUpdates(SOS);
 
     expect(getTaskOptions()).toMatchObject({
       pausesUpdatesAutomatically: false,
@@ -75,12 +75,12 @@ describe("startUpdates", () => {
   test("in the background starts degraded, without a foreground service", async () => {
     AppState.currentState = "background";
 
-    expect(await setUp().location.startUpdates(SOS)).toBe("degraded");
+    expect(await createTestLocation().location.startUpdates(SOS)).toBe("degraded");
     expect(getTaskOptions()).not.toHaveProperty("foregroundService");
   });
 
   test("in the background stays full if the foreground started it", async () => {
-    const { location } = setUp();
+    const { location } = createTestLocation();
     await location.startUpdates(SOS);
     AppState.currentState = "background";
 
@@ -91,11 +91,11 @@ describe("startUpdates", () => {
     AppState.currentState = "background";
     native.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-    await expect(setUp().location.startUpdates(SOS)).rejects.toThrow("background permission");
+    await expect(createTestLocation().location.startUpdates(SOS)).rejects.toThrow("background permission");
   });
 
   test("without the background permission leaves a running task as it is", async () => {
-    const { location } = setUp();
+    const { location } = createTestLocation();
     await location.startUpdates(SOS);
     AppState.currentState = "background";
     native.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
@@ -107,20 +107,20 @@ describe("startUpdates", () => {
   test("rejects with location switched off", async () => {
     native.hasServicesEnabledAsync.mockResolvedValue(false);
 
-    await expect(setUp().location.startUpdates(SOS)).rejects.toThrow("disabled");
+    await expect(createTestLocation().location.startUpdates(SOS)).rejects.toThrow("disabled");
   });
 });
 
 test("stopUpdates does not stop a task that is not running", async () => {
   native.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
 
-  await setUp().location.stopUpdates();
+  await createTestLocation().location.stopUpdates();
 
   expect(native.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });
 
 test("the task gives its listeners the newest fix of a batch", async () => {
-  const { location, runTask } = setUp();
+  const { location, runTask } = createTestLocation();
   const listener = jest.fn();
   location.subscribe(listener);
 
@@ -132,20 +132,20 @@ test("the task gives its listeners the newest fix of a batch", async () => {
 test("a negative accuracy is unknown", async () => {
   native.getLastKnownPositionAsync.mockResolvedValue(createPosition(1000, -1));
 
-  expect(await setUp().location.getLastKnownFix()).toMatchObject({ accuracyM: null });
+  expect(await createTestLocation().location.getLastKnownFix()).toMatchObject({ accuracyM: null });
 });
 
 describe("getFreshFix", () => {
   test("opens no settings dialog", async () => {
     native.getCurrentPositionAsync.mockResolvedValue(createPosition(1000));
 
-    await setUp().location.getFreshFix();
+    await createTestLocation().location.getFreshFix();
 
     expect(native.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
   });
 
   test("takes the running task's fix if the single request fails", async () => {
-    const { location, runTask } = setUp();
+    const { location, runTask } = createTestLocation();
     await location.startUpdates(SOS);
     native.getCurrentPositionAsync.mockRejectedValue(new Error("Unavailable"));
 
@@ -159,6 +159,6 @@ describe("getFreshFix", () => {
   test("rejects if the single request fails and no task runs", async () => {
     native.getCurrentPositionAsync.mockRejectedValue(new Error("Unavailable"));
 
-    await expect(setUp().location.getFreshFix()).rejects.toThrow("Unavailable");
+    await expect(createTestLocation().location.getFreshFix()).rejects.toThrow("Unavailable");
   });
 });

@@ -25,7 +25,7 @@ test("an unknown state counts as connected", () => {
   expect(network.isConnected()).toBe(true);
 });
 
-test("listeners hear only changes", () => {
+test("listeners receive only changes", () => {
   const listener = jest.fn();
   createNetwork().subscribe(listener);
 
