@@ -1,13 +1,6 @@
 /** A group of stored data that screens read. */
 export type Topic =
-  | "assignment"
-  | "messages"
-  | "outbox"
-  | "package"
-  | "pulls"
-  | "reports"
-  | "sos"
-  | "training";
+  "assignment" | "messages" | "outbox" | "package" | "pulls" | "reports" | "sos" | "training";
 
 export interface Changes {
   /** Tells the listeners after the current synchronous work, so it is safe in a transaction. */

@@ -60,7 +60,11 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
 
   function canStart(): boolean {
     const isAvailable = lifecycle.isForeground() && playerCount === 0;
-    return isAvailable && getBlockingStatus() === null && isRetryDue(startFailedAt, clock.getTime(), RETRY_DELAY_MS);
+    return (
+      isAvailable &&
+      getBlockingStatus() === null &&
+      isRetryDue(startFailedAt, clock.getTime(), RETRY_DELAY_MS)
+    );
   }
 
   async function startRecording(alarmId: string): Promise<void> {

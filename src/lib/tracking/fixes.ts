@@ -7,7 +7,6 @@ import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 import { definePerObserver } from "@/lib/observer/perObserver";
 
-
 const FRESH_FIX_MAX_AGE_MS = 20_000;
 
 export type Point = Schemas["Point"];

@@ -9,7 +9,6 @@ import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { canLocate } from "@/lib/permissions/requirements";
 import { createSerialRunner } from "@/lib/serialRunner";
 
-
 const RETRY_DELAY_MS = 15_000;
 
 export type LocationDemand = Pick<LocationUpdateOptions, "purpose" | "intervalMs">;

@@ -91,7 +91,9 @@ describe("startUpdates", () => {
     AppState.currentState = "background";
     native.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-    await expect(createTestLocation().location.startUpdates(SOS)).rejects.toThrow("background permission");
+    await expect(createTestLocation().location.startUpdates(SOS)).rejects.toThrow(
+      "background permission",
+    );
   });
 
   test("without the background permission leaves a running task as it is", async () => {
