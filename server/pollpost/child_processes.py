@@ -11,7 +11,7 @@ from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
 from functools import partial
 from typing import TypeVar, TypeVarTuple
 
-from pollpost.resources import Resources, open_resources
+from pollpost.resources import Resources, run_with_resources
 from pollpost.settings import Settings
 
 Arguments = TypeVarTuple("Arguments")
@@ -34,23 +34,10 @@ async def run_in_child_process(
     *arguments: *Arguments,
 ) -> Result:
     """Call `operation` with the child's own resources. Arguments, result and error are pickled."""
-
-    run_operation = partial(_run_operation, operation, settings, arguments)
+    run_operation = partial(run_with_resources, operation, settings, *arguments)
 
     def supervise_process() -> Result:
         with ProcessPoolExecutor(1, _context, os.nice, (NICENESS_INCREMENT,)) as executor:
             return executor.submit(run_operation).result()
 
     return await asyncio.wrap_future(_supervisors.submit(supervise_process))
-
-
-def _run_operation(
-    operation: Callable[[Resources, *Arguments], Awaitable[Result]],
-    settings: Settings,
-    arguments: tuple[*Arguments],
-) -> Result:
-    async def run_with_resources() -> Result:
-        async with open_resources(settings) as resources:
-            return await operation(resources, *arguments)
-
-    return asyncio.run(run_with_resources())

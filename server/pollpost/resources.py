@@ -1,8 +1,10 @@
 """The connections that the API, the CLI and the worker share."""
 
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from typing import TypeVar, TypeVarTuple
 
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
@@ -14,6 +16,9 @@ from pollpost.events.channels import Channels, open_channels
 from pollpost.media import MediaStorage
 from pollpost.settings import Settings
 from pollpost.task_queue import REDIS_TIMEOUT_SEC, JobDispatcher
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
 
 
 @dataclass(frozen=True)
@@ -58,3 +63,17 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         await job_dispatcher.close()
         await redis.aclose()
         await autocommit_engine.dispose()
+
+
+def run_with_resources(
+    operation: Callable[[Resources, *Arguments], Awaitable[Result]],
+    settings: Settings,
+    *arguments: *Arguments,
+) -> Result:
+    """Run `operation` in a new event loop, for a process that has none."""
+
+    async def run_operation() -> Result:
+        async with open_resources(settings) as resources:
+            return await operation(resources, *arguments)
+
+    return asyncio.run(run_operation())

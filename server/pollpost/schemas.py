@@ -1,6 +1,8 @@
 """Base models and constrained types of the API."""
 
 import re
+from collections import Counter
+from collections.abc import Iterable
 from datetime import UTC, datetime
 from typing import Annotated, Self
 
@@ -36,6 +38,12 @@ def _convert_to_utc(value: datetime) -> datetime:
     if not _MIN_TIMESTAMP <= value < _MAX_TIMESTAMP:
         raise ValueError(f"year must be from {_MIN_TIMESTAMP.year} to {_MAX_TIMESTAMP.year - 1}")
     return value.astimezone(UTC)
+
+
+def refuse_duplicates(values: Iterable[str], description: str) -> None:
+    duplicates = [value for value, count in Counter(values).items() if count > 1]
+    if duplicates:
+        raise ValueError(f"{description} {duplicates[0]!r} occurs more than once")
 
 
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]

@@ -1,20 +1,13 @@
 """The Celery entry point: `celery --app pollpost.worker worker --beat`."""
 
-import asyncio
-
 from pollpost.jobs.registry import PERIODIC_TASKS
 from pollpost.jobs.service import PeriodicTask
-from pollpost.resources import open_resources
+from pollpost.resources import run_with_resources
 from pollpost.settings import Settings
 from pollpost.task_queue import create_celery_app
 
 settings = Settings()
 app = create_celery_app(settings)
-
-
-async def run_with_resources(periodic_task: PeriodicTask) -> None:
-    async with open_resources(settings) as resources:
-        await periodic_task.run(resources)
 
 
 def register_task(periodic_task: PeriodicTask) -> None:
@@ -23,7 +16,7 @@ def register_task(periodic_task: PeriodicTask) -> None:
 
     @app.task(name=name)
     def run_task() -> None:
-        asyncio.run(run_with_resources(periodic_task))
+        run_with_resources(periodic_task.run, settings)
 
     # The expiry keeps a stopped worker from returning to a backlog of identical tasks.
     interval_sec = periodic_task.interval.total_seconds()

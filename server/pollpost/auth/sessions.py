@@ -1,9 +1,23 @@
 """Observer sessions: start, authenticate, refresh and revoke."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    cast,
+    delete,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession, PasswordResetToken
@@ -90,3 +104,22 @@ async def replace_password(session: AsyncSession, observer_id: UUID, password_ha
         delete(PasswordResetToken).where(PasswordResetToken.observer_id == observer_id)
     )
     await revoke_sessions(session, observer_id)
+
+
+def build_valid_session_filter() -> ColumnElement[bool]:
+    """For a statement that joins `ObserverSession` and `Observer`."""
+    return and_(
+        Observer.status == ObserverStatus.ACTIVE, ObserverSession.expires_at > get_current_time()
+    )
+
+
+async def list_invalid_session_ids(session: AsyncSession, session_ids: Collection[str]) -> set[str]:
+    """Those of `session_ids` that were revoked, expired or belong to a disabled observer."""
+    listed = func.unnest(literal(list(session_ids), ARRAY(Text))).column_valued()
+    is_valid = (
+        select(ObserverSession.id)
+        .join(Observer)
+        .where(ObserverSession.id == cast(listed, Uuid), build_valid_session_filter())
+        .exists()
+    )
+    return set(await session.scalars(select(listed).where(~is_valid)))

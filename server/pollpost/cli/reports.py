@@ -11,6 +11,7 @@ from pydantic import TypeAdapter
 from rich.console import Console
 from rich.table import Table
 
+from pollpost.cli.parameters import CsvOutputOption
 from pollpost.cli.runner import exit_with_error, run_command
 from pollpost.csv_output import write_csv_file
 from pollpost.json_files import read_json_file
@@ -21,7 +22,6 @@ from pollpost.resources import Resources
 app = typer.Typer()
 
 FormKey = Annotated[str, typer.Argument(help="The form's formKey.")]
-CsvOutput = Annotated[Path, typer.Option(dir_okay=False, help="The CSV file to write.")]
 
 
 @app.command()
@@ -92,13 +92,13 @@ def restore_form(form_key: FormKey) -> None:
 
 
 @app.command()
-def export_reports(form_key: FormKey, output: CsvOutput) -> None:
+def export_reports(form_key: FormKey, output: CsvOutputOption) -> None:
     """Write a form's reports as CSV: one row a report, one column a field."""
     _write_csv(export.export_reports, form_key, output)
 
 
 @app.command()
-def export_missing_reports(form_key: FormKey, output: CsvOutput) -> None:
+def export_missing_reports(form_key: FormKey, output: CsvOutputOption) -> None:
     """Write the active observers who have not reported on a form, with phone numbers, as CSV."""
     _write_csv(export.export_missing_observers, form_key, output)
 

@@ -15,6 +15,7 @@ from pollpost.cli.audience import (
     parse_audience,
 )
 from pollpost.cli.credentials import CredentialsOutputOption, print_credentials, write_credentials
+from pollpost.cli.parameters import CsvOutputOption, ObserverCodeArgument
 from pollpost.cli.progress import show_progress
 from pollpost.cli.runner import run_command
 from pollpost.csv_output import write_csv_file
@@ -30,8 +31,6 @@ from pollpost.roster.staff_schemas import (
 
 app = typer.Typer()
 
-ObserverCodeArgument = Annotated[str, typer.Argument(help="The observer's 8-character code.")]
-CsvOutputOption = Annotated[Path, typer.Option(dir_okay=False, help="The CSV file to write.")]
 RequiredOption = Annotated[str, typer.Option()]
 
 

@@ -1,6 +1,5 @@
 """Runs a command's asynchronous body, and reports expected failures without a traceback."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from typing import NoReturn, TypeVar
 
@@ -10,7 +9,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from pollpost.errors import DomainError, format_validation_errors
-from pollpost.resources import Resources, open_resources
+from pollpost.resources import Resources, run_with_resources
 from pollpost.settings import Settings
 
 Result = TypeVar("Result")
@@ -33,13 +32,8 @@ def load_settings() -> Settings:
 
 def run_command(command: Callable[[Resources], Awaitable[Result]]) -> Result:
     settings = load_settings()
-
-    async def run_with_resources() -> Result:
-        async with open_resources(settings) as resources:
-            return await command(resources)
-
     try:
-        return asyncio.run(run_with_resources())
+        return run_with_resources(command, settings)
     except DomainError as error:
         exit_with_error(error.detail)
     except ValidationError as error:

@@ -15,6 +15,7 @@ from pollpost.cli.audience import (
     StationNumberOption,
     parse_audience,
 )
+from pollpost.cli.parameters import ObserverCodeArgument
 from pollpost.cli.runner import exit_with_error, run_command
 from pollpost.cli.terminal import (
     format_coordinates,
@@ -37,8 +38,6 @@ app = typer.Typer()
 
 HOUR = timedelta(hours=1)
 POLL_INTERVAL_SEC = 0.5
-
-ObserverCodeArgument = Annotated[str, typer.Argument(help="The observer's code.")]
 
 
 class SwitchState(StrEnum):

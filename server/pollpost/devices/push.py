@@ -12,10 +12,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
+from pollpost.auth.sessions import build_valid_session_filter
 from pollpost.clock import get_current_time
 from pollpost.devices.gateway import MAX_TOKENS_PER_NOTIFICATION, Recipients, send_push
 from pollpost.devices.schemas import DevicePlatform
-from pollpost.devices.service import build_valid_session_filter, remove_push_tokens
+from pollpost.devices.service import remove_push_tokens
 from pollpost.errors import UnavailableError
 from pollpost.events.schemas import LocationRequestEvent, PushedEvent, SosResolvedEvent
 from pollpost.jobs.service import add_job

@@ -7,8 +7,7 @@ from contextlib import contextmanager
 from typing import NoReturn
 from uuid import UUID
 
-from pollpost.auth.sessions import AuthenticatedObserver
-from pollpost.devices.service import list_invalid_session_ids
+from pollpost.auth.sessions import AuthenticatedObserver, list_invalid_session_ids
 from pollpost.errors import UnauthorizedError
 from pollpost.events.channels import Channel
 from pollpost.events.publishing import ObserverDelivery, get_sync_within_sec

@@ -8,8 +8,8 @@ from sqlalchemy import Text, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.auth.models import ObserverSession
+from pollpost.auth.sessions import build_valid_session_filter
 from pollpost.devices.push import add_push_jobs
-from pollpost.devices.service import build_valid_session_filter
 from pollpost.events.audience import Audience, build_observer_filter
 from pollpost.events.channels import Channel
 from pollpost.events.schemas import ContentChangedEvent, PushedEvent

@@ -4,7 +4,6 @@ from collections.abc import Iterator, Sequence
 
 import segno
 from jinja2 import Environment, PackageLoader
-from markupsafe import Markup
 from sqlalchemy import RowMapping, select
 
 from pollpost.errors import InvalidInputError
@@ -49,6 +48,6 @@ async def render_label_response(resources: Resources, audience: Audience) -> str
     return "".join(render_label_sheet(labels))
 
 
-def _render_qr_code(package_code: str) -> Markup:
+def _render_qr_code(package_code: str) -> str:
     # make_qr, because make would choose a Micro QR code, which phones do not scan.
-    return Markup(segno.make_qr(package_code, error="m").svg_inline(omitsize=True))
+    return segno.make_qr(package_code, error="m").svg_inline(omitsize=True)

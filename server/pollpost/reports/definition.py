@@ -1,7 +1,5 @@
 """The declarative content of a form, and the rules that make it publishable."""
 
-from collections import Counter
-from collections.abc import Iterable
 from enum import StrEnum
 from functools import lru_cache
 from typing import Annotated, Any, Literal, Self
@@ -19,7 +17,7 @@ from pydantic import (
 )
 
 from pollpost.errors import format_validation_errors
-from pollpost.schemas import StaffInputModel
+from pollpost.schemas import StaffInputModel, refuse_duplicates
 
 DEFAULT_MAX_PHOTOS = 5
 MAX_FIELD_COUNT = 500
@@ -55,12 +53,6 @@ def validate_named_item(
             raise
         problems = format_validation_errors(error.errors()).replace("\n", "\n  ")
         raise ValueError(f"{noun} {data[name_key]!r}:\n  {problems}") from None
-
-
-def refuse_duplicates(values: Iterable[str], description: str) -> None:
-    duplicates = [value for value, count in Counter(values).items() if count > 1]
-    if duplicates:
-        raise ValueError(f"{description} {duplicates[0]!r} occurs more than once")
 
 
 class VisibilityCondition(StaffInputModel):

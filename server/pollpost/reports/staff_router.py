@@ -9,6 +9,7 @@ from pollpost.csv_output import CsvResponse, create_csv_response
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.reports import export, forms, photos, queries
 from pollpost.reports.definition import Identifier
+from pollpost.reports.router import ReportId
 from pollpost.reports.staff_schemas import (
     FormExtension,
     FormProgressList,
@@ -20,7 +21,6 @@ from pollpost.reports.staff_schemas import (
 )
 
 FormKey = Annotated[Identifier, Path(alias="formKey")]
-ReportId = Annotated[UUID, Path(alias="id")]
 
 form_router = APIRouter(prefix="/forms", dependencies=[Depends(require_coordinator)])
 # The security team follows incidents too, so either role reads single reports.

@@ -10,11 +10,10 @@ from pollpost.reports.definition import (
     FormDefinition,
     Identifier,
     Label,
-    refuse_duplicates,
     validate_named_item,
 )
 from pollpost.reports.schemas import FormVersion, ReceivedReport
-from pollpost.schemas import ApiModel, StaffInputModel, Timestamp
+from pollpost.schemas import ApiModel, StaffInputModel, Timestamp, refuse_duplicates
 
 FormChange = Literal["created", "new_version", "updated", "unchanged"]
 

@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import Select, and_, exists, func, or_, select
 
 from pollpost.auth.models import ObserverSession
+from pollpost.auth.sessions import build_valid_session_filter
 from pollpost.csv_output import format_csv_header, format_csv_rows
 from pollpost.devices.schemas import DevicePermissions
-from pollpost.devices.service import build_valid_session_filter
 from pollpost.packages.models import PackageReceipt
 from pollpost.resources import Resources
 from pollpost.roster.listing import CONTACT_COLUMNS, read_observer_batches

@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
 
-from pollpost.schemas import ApiModel, NonNegativeInt32, StaffInputModel, Timestamp
+from pollpost.schemas import (
+    ApiModel,
+    NonNegativeInt32,
+    StaffInputModel,
+    Timestamp,
+    refuse_duplicates,
+)
 
 MAX_QUESTION_COUNT = 100
 MAX_OPTION_COUNT = 20
@@ -12,12 +18,6 @@ MAX_OPTION_COUNT = 20
 Key = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=64)]
 Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 Paragraph = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
-
-
-def refuse_duplicates(name: str, values: list[str]) -> None:
-    for value in values:
-        if values.count(value) > 1:
-            raise ValueError(f"{name} {value!r} is used more than once")
 
 
 class QuestionKind(StrEnum):
@@ -40,8 +40,8 @@ class Question(StaffInputModel):
     @model_validator(mode="after")
     def check_correct_ids(self) -> Self:
         option_ids = [option.id for option in self.options]
-        refuse_duplicates("options: id", option_ids)
-        refuse_duplicates("correctIds:", self.correct_ids)
+        refuse_duplicates(option_ids, "options: id")
+        refuse_duplicates(self.correct_ids, "correctIds:")
         for correct_id in self.correct_ids:
             if correct_id not in option_ids:
                 raise ValueError(f"correctIds: {correct_id!r} is not one of the ids {option_ids}")

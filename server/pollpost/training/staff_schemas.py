@@ -2,14 +2,13 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, RootModel, field_validator
 
-from pollpost.schemas import ApiModel, StaffInputModel
+from pollpost.schemas import ApiModel, StaffInputModel, refuse_duplicates
 from pollpost.training.schemas import (
     MAX_QUESTION_COUNT,
     Key,
     Paragraph,
     Question,
     Title,
-    refuse_duplicates,
 )
 
 MAX_LESSON_COUNT = 200
@@ -23,7 +22,7 @@ class QuizDefinition(StaffInputModel):
     @field_validator("questions")
     @classmethod
     def check_question_ids(cls, questions: list[Question]) -> list[Question]:
-        refuse_duplicates("id", [question.id for question in questions])
+        refuse_duplicates((question.id for question in questions), "id")
         return questions
 
 
@@ -41,7 +40,7 @@ class LessonDefinition(StaffInputModel):
 
 
 def _check_lesson_keys(lessons: list[LessonDefinition]) -> list[LessonDefinition]:
-    refuse_duplicates("lessonKey", [lesson.lesson_key for lesson in lessons])
+    refuse_duplicates((lesson.lesson_key for lesson in lessons), "lessonKey")
     return lessons
 
 

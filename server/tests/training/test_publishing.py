@@ -74,7 +74,7 @@ BAD_FILES = {
     "repeated property": ('[{"title": "a", "title": "b"}]', "'title' appears twice"),
     "no lessons": ([], "at least 1 item"),
     "misspelled property": ([build_lesson(sumary="x")], "0.sumary:"),
-    "repeated key": ([build_lesson(), build_lesson()], "lessonKey 'role' is used more than once"),
+    "repeated key": ([build_lesson(), build_lesson()], "lessonKey 'role' occurs more than once"),
     "missing video": ([build_lesson(videoFile="none.mp4")], "0.videoFile:"),
     "not a video": ([build_lesson(videoFile="lessons.json")], "0.videoFile:"),
     "unknown correct id": (

@@ -59,7 +59,7 @@
     <section>
       {% for label in page %}
       <article>
-        {{ render_qr_code(label.package_code) }}
+        {{ render_qr_code(label.package_code) | safe }}
         <div>
           <h2><bdi>{{ label.full_name }}</bdi></h2>
           <p class="code">{{ label.observer_code }}</p>
