@@ -45,6 +45,4 @@ require_security = StaffRequirement(StaffRole.SECURITY)
 require_any_staff = StaffRequirement(*StaffRole)
 
 CurrentObserver = Annotated[AuthenticatedObserver, Depends(require_observer)]
-CurrentCoordinator = Annotated[AuthenticatedStaff, Depends(require_coordinator)]
 CurrentSecurity = Annotated[AuthenticatedStaff, Depends(require_security)]
-CurrentStaff = Annotated[AuthenticatedStaff, Depends(require_any_staff)]

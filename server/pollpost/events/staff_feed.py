@@ -17,7 +17,7 @@ from pollpost.events.staff_schemas import (
     IncidentReportedEvent,
     SnapshotEvent,
 )
-from pollpost.reports.queries import get_report_detail, list_incidents
+from pollpost.reports.queries import list_incidents, list_report_summaries
 from pollpost.resources import Resources
 from pollpost.sos.models import SosAlarm
 from pollpost.sos.staff_schemas import AlarmSummary
@@ -78,9 +78,9 @@ class StaffFeed:
             if alarm_ids and self._includes_alarms:
                 alarms = await self._load_alarms(session, SosAlarm.id.in_(alarm_ids))
                 events += [AlarmChangedEvent(alarm=alarm) for alarm in alarms]
-            for report_id in report_ids:
-                report = await get_report_detail(session, report_id)
-                events.append(IncidentReportedEvent(incident=report.summary))
+            if report_ids:
+                incidents = await list_report_summaries(session, report_ids)
+                events += [IncidentReportedEvent(incident=incident) for incident in incidents]
             if is_snapshot_due:
                 events.append(await self._load_snapshot(session))
         return events

@@ -1,6 +1,7 @@
 """Reading forms and reports back."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, or_, select, tuple_
@@ -73,6 +74,14 @@ async def get_report_detail(session: AsyncSession, report_id: UUID) -> ReportDet
         form=_build_version(version),
         failed_check_messages=[check.message for check in failed_checks],
     )
+
+
+async def list_report_summaries(
+    session: AsyncSession, report_ids: Collection[UUID]
+) -> list[ReportSummary]:
+    """Oldest first."""
+    statement = _SELECT_SUMMARIES.where(Report.id.in_(report_ids)).order_by(Report.received_at)
+    return [ReportSummary.model_validate(row) for row in await session.execute(statement)]
 
 
 async def list_incidents(session: AsyncSession, limit: int) -> list[ReportSummary]:
