@@ -5,7 +5,6 @@ A thread would not do: it shares the GIL, the garbage collector's pauses and the
 
 import asyncio
 import multiprocessing
-import os
 from collections.abc import Awaitable, Callable
 from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
 from functools import partial
@@ -18,11 +17,10 @@ Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
 
 MAX_PROCESS_COUNT = 2
-NICENESS_INCREMENT = 10
 
 # The fork server starts on first use and imports the code once, so later children start quickly.
 _context = multiprocessing.get_context("forkserver")
-_context.set_forkserver_preload(["pollpost.routes"])
+_context.set_forkserver_preload(["pollpost.routes", "clevercsv", "openpyxl"])
 
 # Starting a process blocks, so a thread starts and awaits each one.
 _supervisors = ThreadPoolExecutor(MAX_PROCESS_COUNT, thread_name_prefix="child-process")
@@ -37,7 +35,7 @@ async def run_in_child_process(
     run_operation = partial(run_with_resources, operation, settings, *arguments)
 
     def supervise_process() -> Result:
-        with ProcessPoolExecutor(1, _context, os.nice, (NICENESS_INCREMENT,)) as executor:
+        with ProcessPoolExecutor(max_workers=1, mp_context=_context) as executor:
             return executor.submit(run_operation).result()
 
     return await asyncio.wrap_future(_supervisors.submit(supervise_process))

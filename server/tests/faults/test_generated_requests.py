@@ -17,6 +17,8 @@ OPTIONS = [
     "--phases=fuzzing",
     "--max-examples=15",
     "--seed=1",
+    # The first bulk operation starts the fork server, which is slow on a busy machine.
+    "--request-timeout=120",
     "--generation-database=none",
     "--suppress-health-check=all",
     "--warnings=off",

@@ -169,6 +169,12 @@ async def test_bad_row_is_refused_with_its_cause(resources, rows, expected):
     assert expected in await get_import_error(pending_import)
 
 
+async def test_one_bad_row_prevents_the_whole_import(resources, load_observers):
+    await get_import_error(import_observer_rows(resources, ANA, "Ben,unknown,001,Northfield"))
+
+    assert await load_observers() == {}
+
+
 async def test_station_in_two_regions_asks_for_the_region(resources):
     await create_station(resources, number="001", region="West")
 

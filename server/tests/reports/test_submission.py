@@ -76,6 +76,15 @@ async def test_same_id_with_other_content_conflicts(post_report, form, observer)
     assert get_error(response) == (409, "conflict")
 
 
+async def test_same_id_with_another_send_time_conflicts(post_report, form, observer):
+    report = build_report(form, observer)
+    await post_report(form, **report)
+
+    response = await post_report(form, **report | {"submittedAt": "2020-01-01T00:00:00Z"})
+
+    assert get_error(response) == (409, "conflict")
+
+
 async def test_id_of_another_observers_report_is_not_found(
     post_report, form, observer, client, resources
 ):
