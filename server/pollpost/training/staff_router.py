@@ -17,13 +17,14 @@ router = APIRouter(tags=["training"], dependencies=[Depends(require_coordinator)
 @router.put(
     "/lesson-videos/{fileName}",
     max_body_size=MAX_VIDEO_SIZE,
-    openapi_extra=describe_binary_body("video/mp4"),
+    openapi_extra=describe_binary_body("application/octet-stream"),
 )
 async def upload_lesson_video(
     file_name: Annotated[str, Path(alias="fileName", max_length=200, pattern=r"^[^\x00]+$")],
     request: Request,
     resources: AppResources,
 ) -> UploadedVideo:
+    """The body is an MP4 file, which is recognised by its content."""
     return await videos.store_lesson_video(resources, file_name, request.stream())
 
 
