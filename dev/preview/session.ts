@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native";
 import initSqlJs from "sql.js";
 import sqlWasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
@@ -30,6 +31,8 @@ declare global {
     preview?: PreviewSession;
     /** Set by the browser tests, whose servers have a new address on each run. */
     previewApiUrl?: string;
+    /** Set by the browser tests, which also scale the text. A browser has no such setting. */
+    previewFontScale?: number;
   }
 }
 
@@ -74,6 +77,7 @@ export async function startPreviewSession(): Promise<PreviewSession> {
   const apiUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl)
     throw new Error("EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev");
+  Dimensions.get("window").fontScale = window.previewFontScale ?? 1;
   const phone = await createPersistentPhone(apiUrl);
   const services = phone.launch();
   const runtime = getAppRuntime({ ...services, views: createPreviewViews(phone) });

@@ -1,10 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, seededObserver, t, test } from "../browser/support/fixtures";
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).last().click();
-}
+import { pressButton } from "../browser/support/reportActions";
 
 /** Queues a write without a payload, which the server refuses. */
 function enqueueEmptyItem(page: Page, kind: string) {

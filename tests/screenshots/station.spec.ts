@@ -58,4 +58,8 @@ test("package pickup", async ({ page, phone, server, capture }) => {
   await phone.launch("/package");
   await expect(page.getByText(t("station.package.confirmedEarlier"))).toBeVisible();
   await capture("package-already-confirmed");
+
+  await page.getByRole("button", { name: t("station.package.done") }).click();
+  await page.getByRole("button", { name: t("station.package.tile") }).scrollIntoViewIfNeeded();
+  await capture("home-package-confirmed");
 });

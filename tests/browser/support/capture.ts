@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 import path from "node:path";
 
+import { findClippedWords } from "./clippedText";
 import { display } from "./display";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../screenshots", display.name);
@@ -17,7 +18,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Writes screenshots/<display>/<name>.png. A serious accessibility violation fails the test. */
+/** Writes screenshots/<display>/<name>.png. A clipped word or a serious axe violation fails. */
 export async function captureState(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(TRANSITION_MS);
@@ -25,5 +26,6 @@ export async function captureState(page: Page, name: string): Promise<void> {
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
     style: ".system-banners { display: none }",
   });
+  expect.soft(await findClippedWords(page), `Clipped words in ${name}`).toEqual([]);
   expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
 }

@@ -8,6 +8,7 @@ import { resetTestServer, type TestServer } from "@tests/support/testServer";
 import { captureState } from "./capture";
 import { display } from "./display";
 import { EXPORT_DIRECTORY } from "./exportPreview";
+import { emulateFontScale } from "./fontScale";
 import { PhoneDriver } from "./phoneDriver";
 import { startStaticServer } from "./staticServer";
 
@@ -17,7 +18,7 @@ export { seededObserver } from "./phoneDriver";
 /** Chromium logs every 4xx response, and the app expects some. */
 const CLIENT_ERROR_LOG = /^Failed to load resource: .* status of 4\d\d/;
 
-/** The app's text in the language of this run, so that one test serves both displays. */
+/** The app's text in the language of this run, so that one test serves every display. */
 export const t = i18n.getFixedT(display.language);
 
 interface TestFixtures {
@@ -62,6 +63,7 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string; previewUrl: 
   async phone({ page }, provide) {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: display.insets });
+    await emulateFontScale(page, display.fontScale);
     const phone = new PhoneDriver(page);
     await phone.launch();
     await provide(phone);
