@@ -36,5 +36,7 @@ export type Tone = keyof typeof tones;
 /** Props for `LinearGradient`. */
 export const gradients = {
   screen: { colors: [colors.cream, "#FBFAF3", colors.white], locations: [0, 0.24, 0.52] },
+  /** Fades content out at the lower edge of its scroll view. */
+  scrollFade: { colors: ["rgba(255, 255, 255, 0)", colors.white] },
   alarm: { colors: ["#B91C1C", "#7F1414"] },
 } as const;

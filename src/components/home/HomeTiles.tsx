@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-
 import { MessagesTile } from "@/components/messages/MessagesTile";
 import { TrainingTile } from "@/components/training/TrainingTile";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 export function HomeTiles(): ReactNode {
   const isNarrow = useIsNarrow();

@@ -18,7 +18,9 @@ export function SummaryTile({ title, subtitle, leading, onPress }: SummaryTilePr
     <Card accessibilityLabel={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
       {leading}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
         <Text variant="caption" isMuted>
           {subtitle}
         </Text>
@@ -28,6 +30,13 @@ export function SummaryTile({ title, subtitle, leading, onPress }: SummaryTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: spacing.sm },
+  tile: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: spacing.sm,
+    paddingRight: spacing.xxs,
+  },
   text: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export function MessageRow({
             {time}
           </Text>
         </View>
-        <Text variant="label" weight={isUnread ? "bold" : "medium"} numberOfLines={2}>
+        <Text variant="label" weight={isUnread ? "bold" : "medium"}>
           {message.title}
         </Text>
         <Text variant="caption" isMuted numberOfLines={2}>

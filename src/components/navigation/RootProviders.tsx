@@ -5,13 +5,12 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { AlarmBar } from "@/components/sos/AlarmBar";
+import { SosButton } from "@/components/sos/SosButton";
 import { ScreenSlotsContext } from "@/components/ui/screenSlots";
 import { i18n } from "@/lib/i18n/i18n";
 import { useSession } from "@/stores/session";
 import { colors } from "@/theme";
-
-import { AlarmBar } from "@/components/sos/AlarmBar";
-import { SosButton } from "@/components/sos/SosButton";
 
 const SOS_SLOTS = { headerAction: <SosButton />, topBar: <AlarmBar /> };
 

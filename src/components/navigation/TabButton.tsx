@@ -57,7 +57,7 @@ export function TabButton({
         color={isSelected ? colors.primary : colors.textMuted}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
         {label}

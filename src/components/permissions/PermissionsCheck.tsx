@@ -27,6 +27,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
   const requirements = listRequirements(access);
   const totalCount = requirements.length;
   const grantedCount = requirements.filter(({ problem }) => problem === null).length;
+  const nextRequirement = requirements.find(({ problem }) => problem !== null);
   const isReady = grantedCount === totalCount;
   const progressText = t("permissions.progress", { grantedCount, totalCount });
   useAnnouncement(progressText);
@@ -38,6 +39,16 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
       setHasFailed(true);
     });
   }
+
+  const batteryBanner = access.isBatteryOptimized && (
+    <Banner
+      tone="warning"
+      icon="battery-half"
+      title={t("permissions.battery.title")}
+      message={t("permissions.battery.message")}
+      onPress={() => request(null)}
+    />
+  );
 
   return (
     <>
@@ -52,24 +63,18 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
         <ProgressBar progress={grantedCount / totalCount} label={progressText} />
       </View>
       {hasFailed && <Banner tone="danger" icon="warning" isAlert title={t("permissions.failed")} />}
+      {isReady && batteryBanner}
       <ListGroup>
         {requirements.map((requirement) => (
           <RequirementRow
             key={requirement.name}
             requirement={requirement}
+            isNext={requirement === nextRequirement}
             onRequest={() => request(requirement.prompt)}
           />
         ))}
       </ListGroup>
-      {access.isBatteryOptimized && (
-        <Banner
-          tone="warning"
-          icon="battery-half"
-          title={t("permissions.battery.title")}
-          message={t("permissions.battery.message")}
-          onPress={() => request(null)}
-        />
-      )}
+      {!isReady && batteryBanner}
     </>
   );
 }

@@ -17,10 +17,12 @@ const ICONS: Record<RequirementName, IconName> = {
 
 interface RequirementRowProps {
   requirement: Requirement;
+  /** The one row whose button is the screen's primary action. */
+  isNext: boolean;
   onRequest(): void;
 }
 
-export function RequirementRow({ requirement, onRequest }: RequirementRowProps): ReactNode {
+export function RequirementRow({ requirement, isNext, onRequest }: RequirementRowProps): ReactNode {
   const { t } = useTranslation();
   const { problem, prompt } = requirement;
   const { title, name, purpose } = t(`permissions.requirements.${requirement.name}`, {
@@ -45,7 +47,7 @@ export function RequirementRow({ requirement, onRequest }: RequirementRowProps):
       trailing={
         <Button
           size="small"
-          variant={prompt ? "primary" : "secondary"}
+          variant={isNext ? "primary" : "secondary"}
           label={t(`permissions.${action}`)}
           accessibilityLabel={t(`permissions.${action}Label`, { name })}
           onPress={onRequest}

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useStoredPhotoIds } from "@/hooks/useReports";
 import { getAnswer, toList } from "@/lib/forms/answers";
 import { buildSections } from "@/lib/forms/layout";
@@ -45,10 +46,16 @@ function PhotoAnswer({ ids, uploadedIds }: { ids: string[]; uploadedIds: string[
               size={26}
               color={foreground}
             />
-            <Text variant="caption" color={foreground} isCentered>
+            <Text variant="caption" color={foreground} isCentered maxFontSizeMultiplier={1.3}>
               {t("reports.photos.name", { number })}
             </Text>
-            <Text variant="caption" weight="semibold" color={foreground} isCentered>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={foreground}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {t(isSent ? "reports.photos.sent" : "reports.photos.missing")}
             </Text>
           </View>
@@ -74,6 +81,7 @@ export function AnswerList({
   areErrorsShown = false,
 }: AnswerListProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { errors, visibleIds, sumMismatches } = evaluateAnswers(definition, answers);
 
   function renderField(field: Field): ReactNode {
@@ -81,7 +89,7 @@ export function AnswerList({
     const text = formatAnswer(t, answer);
     const hasPhotos = field.kind === "photo" && text !== "";
     const hasError = areErrorsShown && errors.has(field.id);
-    const isInline = field.kind === "number" || field.kind === "bool";
+    const isInline = !hasLargeText && (field.kind === "number" || field.kind === "bool");
     return (
       <View
         key={field.id}

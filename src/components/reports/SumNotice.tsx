@@ -26,7 +26,7 @@ export function SumNotice({ mismatch, fields, title }: SumNoticeProps): ReactNod
     const labels = fields.filter(({ id }) => fieldIds.includes(id)).map(({ label }) => label);
     return (
       <View style={styles.side}>
-        <Text variant="caption" color={foreground} numberOfLines={3} style={styles.text}>
+        <Text variant="caption" color={foreground} style={styles.text}>
           {labels.join(" + ")}
         </Text>
         <Text weight="bold" color={foreground} isTabular>

@@ -9,7 +9,6 @@ import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
 import { useAlarmProgress } from "@/hooks/useAlarmProgress";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useServerTime } from "@/hooks/useServerTime";
 import { formatStopwatch } from "@/lib/i18n/durations";
@@ -58,7 +57,6 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
   const title = t(isDelivered ? "sos.title.active" : "sos.title.undelivered");
   const elapsed = formatStopwatch(now - alarm.startedAt);
   const buttonSize = isNarrow ? "medium" : "large";
-  useAnnouncement(title);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   ReduceMotion,
@@ -68,6 +68,11 @@ export function ArmingView({ startedAt }: { startedAt: number }): ReactNode {
     observer.services.playHaptic("impact");
   }, [observer, seconds]);
 
+  function handleCancel(): void {
+    cancelAlarm(observer);
+    AccessibilityInfo.announceForAccessibility(t("sos.arming.cancelled"));
+  }
+
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
@@ -83,11 +88,7 @@ export function ArmingView({ startedAt }: { startedAt: number }): ReactNode {
         <View style={styles.track}>
           <Animated.View style={[styles.bar, barStyle]} />
         </View>
-        <Button
-          variant="inverse"
-          label={t("sos.arming.cancel")}
-          onPress={() => cancelAlarm(observer)}
-        />
+        <Button variant="inverse" label={t("sos.arming.cancel")} onPress={handleCancel} />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { stopAlarm } from "@/lib/sos/alarm";
@@ -21,6 +22,7 @@ export function StopAlarmSheet({ alarm, isOpen, onClose }: StopAlarmSheetProps):
     onClose();
     observer.services.playHaptic("success");
     stopAlarm(observer);
+    AccessibilityInfo.announceForAccessibility(t("sos.stop.stopped"));
   }
 
   return (

@@ -69,3 +69,9 @@ test.each([
 ])("the warnings for %j are %j", (changes, expectedTitles) => {
   expect(getTitles(listAlarmWarnings(createProgress(changes), t))).toEqual(expectedTitles);
 });
+
+test("no line promises uploads while nothing is or was recorded", () => {
+  const progress = createProgress({ audioStatus: "storageFull", isRecordingVideo: false });
+
+  expect(getTitles(getLines(progress))).not.toContain("No recordings sent yet");
+});

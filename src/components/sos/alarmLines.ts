@@ -91,11 +91,15 @@ function formatClipCounts(sentCount: number, waitingCount: number, t: TFunction)
   return t("sos.uploads.sentAndWaiting", { sent, waitingCount });
 }
 
-function describeUploads({ alarm, clips }: AlarmProgress, { t }: Wording): AlarmLine {
-  const { waitingCount, failedCount } = clips;
+function describeUploads(progress: AlarmProgress, wording: Wording): AlarmLine | null {
+  const { t } = wording;
+  const { sentClipCount } = progress.alarm;
+  const { waitingCount, failedCount } = progress.clips;
+  const hasClips = sentClipCount + waitingCount + failedCount > 0;
+  if (!hasClips && describeRecording(progress, wording) === null) return null;
   return {
     icon: "cloud-upload",
-    title: formatClipCounts(alarm.sentClipCount, waitingCount, t),
+    title: formatClipCounts(sentClipCount, waitingCount, t),
     detail:
       failedCount > 0 ? t("sos.uploads.failed", { count: failedCount }) : t("sos.uploads.detail"),
   };

@@ -9,6 +9,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { ScheduleEntry } from "@/lib/station/schedule";
 import { colors, spacing } from "@/theme";
 
@@ -20,15 +21,27 @@ const STATE_ICONS = {
 
 function ScheduleRow({ entry, time }: { entry: ScheduleEntry; time: string }): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   const { state, title, note } = entry;
   const label = [time, title, note, t(`station.schedule.states.${state}`)];
   return (
-    <View accessible role="group" aria-label={label.filter(Boolean).join(", ")} style={styles.row}>
-      <Text variant="label" color={state === "next" ? colors.primary : colors.textMuted} isTabular>
-        {time}
-      </Text>
-      <Icon {...STATE_ICONS[state]} />
-      <View style={styles.text}>
+    <View
+      accessible
+      role="group"
+      aria-label={label.filter(Boolean).join(", ")}
+      style={!isStacked && styles.row}
+    >
+      <View style={styles.marker}>
+        <Text
+          variant="label"
+          color={state === "next" ? colors.primary : colors.textMuted}
+          isTabular
+        >
+          {time}
+        </Text>
+        <Icon {...STATE_ICONS[state]} />
+      </View>
+      <View style={[styles.text, !isStacked && styles.inlineText]}>
         <Text variant="label" weight={state === "next" ? "bold" : "medium"}>
           {title}
         </Text>
@@ -78,6 +91,8 @@ export function ScheduleCard({ entries }: { entries: ScheduleEntry[] }): ReactNo
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: "row", gap: spacing.sm },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  marker: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  text: { gap: 2 },
+  inlineText: { flex: 1 },
 });

@@ -65,7 +65,12 @@ function ResultActions({ lesson, score, onRetry }: Omit<QuizResultProps, "quiz">
       <>
         <ContinueButton />
         {score.scorePercent < 100 && (
-          <Button label={t("common.retry")} variant="link" size="medium" onPress={onRetry} />
+          <Button
+            label={t("training.actions.retakeQuiz")}
+            variant="link"
+            size="medium"
+            onPress={onRetry}
+          />
         )}
       </>
     );

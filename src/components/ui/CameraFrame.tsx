@@ -11,7 +11,7 @@ import { IconButton } from "./IconButton";
 import { IllustratedState } from "./IllustratedState";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
-import { Text } from "./Text";
+import { PinnedTextArea, Text } from "./Text";
 
 interface CameraFrameProps {
   title: string;
@@ -65,9 +65,11 @@ export function CameraFrame({
       <StatusBar style="light" />
       <ScreenHeader title={title} onBack={onBack} isDark />
       <View style={styles.viewfinder}>{renderCamera(isTorchOn)}</View>
-      <Text variant="label" weight="regular" color={colors.white} isCentered style={styles.hint}>
-        {hint}
-      </Text>
+      <PinnedTextArea>
+        <Text variant="label" weight="regular" color={colors.white} isCentered style={styles.hint}>
+          {hint}
+        </Text>
+      </PinnedTextArea>
       <View style={styles.controls}>
         {control ? <View style={styles.spacer} /> : null}
         {control}

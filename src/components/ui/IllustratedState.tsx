@@ -17,6 +17,20 @@ interface IllustratedStateProps extends Omit<IllustrationProps, "width"> {
   children?: ReactNode;
 }
 
+function EnteringIllustration(props: IllustrationProps): ReactNode {
+  const scale = useSharedValue(0.85);
+  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withSpring(1, { duration: 450, dampingRatio: 0.55 }));
+  }, [scale]);
+
+  return (
+    <Animated.View style={[styles.illustration, entranceStyle]}>
+      <Illustration {...props} />
+    </Animated.View>
+  );
+}
+
 /** An empty state or, with a `badge`, a result. It fills its screen, and a result is announced. */
 export function IllustratedState({
   scene,
@@ -27,18 +41,11 @@ export function IllustratedState({
 }: IllustratedStateProps): ReactNode {
   useAnnouncement(badge && title);
   const isNarrow = useIsNarrow();
-  const scale = useSharedValue(0.85);
-  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  useEffect(() => {
-    scale.set(withSpring(1, { duration: 450, dampingRatio: 0.55 }));
-  }, [scale]);
-
   return (
     <View style={[styles.state, isNarrow && styles.narrowState]}>
-      <Animated.View style={[styles.illustration, entranceStyle]}>
-        <Illustration scene={scene} badge={badge} width={isNarrow ? 120 : 180} />
-      </Animated.View>
-      <View style={styles.text}>
+      {/* The key repeats the entrance when the result changes, as from queued to sent. */}
+      <EnteringIllustration key={badge} scene={scene} badge={badge} width={isNarrow ? 120 : 180} />
+      <View style={[styles.text, !isNarrow && styles.insetText]}>
         <Title isCentered>{title}</Title>
         {message ? (
           <Text variant={isNarrow ? "label" : "body"} weight="regular" isMuted isCentered>
@@ -52,14 +59,9 @@ export function IllustratedState({
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    justifyContent: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  narrowState: { gap: spacing.xs, paddingHorizontal: 0, paddingBottom: 0 },
+  state: { flexGrow: 1, justifyContent: "center", gap: spacing.md, paddingBottom: spacing.md },
+  narrowState: { gap: spacing.sm, paddingBottom: 0 },
   illustration: { alignSelf: "center" },
   text: { gap: spacing.xs, marginBottom: spacing.xxs },
+  insetText: { paddingHorizontal: spacing.xs },
 });

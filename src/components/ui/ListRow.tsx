@@ -15,7 +15,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A chip or a small button. It moves below the text where the row is narrow. */
   trailing?: ReactNode;
-  /** A row that can be pressed and has no `trailing` shows a chevron. */
+  /** A row that can be pressed ends in a chevron, unless `trailing` is there. */
   onPress?(): void;
   accessibilityLabel?: string;
 }
@@ -29,15 +29,16 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const isStacked = isNarrow && Boolean(trailing);
   const content = (
     <>
-      {leading}
-      <View style={[styles.body, isNarrow ? styles.stackedBody : styles.inlineBody]}>
+      {leading ? <View style={isStacked && styles.stackedLeading}>{leading}</View> : null}
+      <View style={[styles.body, isStacked ? styles.stackedBody : styles.inlineBody]}>
         <View
           accessible={!onPress}
           aria-label={onPress ? undefined : accessibilityLabel}
           role={!onPress && accessibilityLabel ? "group" : undefined}
-          style={[styles.text, !isNarrow && styles.inlineText]}
+          style={[styles.text, !isStacked && styles.inlineText]}
         >
           <Text variant="label">{title}</Text>
           {subtitle ? (
@@ -46,9 +47,11 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        {trailing ? <View style={isNarrow && styles.stackedTrailing}>{trailing}</View> : null}
+        {trailing ? <View style={isStacked && styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {onPress && !trailing && <Icon name="chevron-forward" color={colors.inputBorder} />}
+      {onPress && (isStacked || !trailing) && (
+        <Icon name="chevron-forward" color={colors.inputBorder} />
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
   stackedBody: { gap: spacing.xs },
   text: { gap: 2 },
   inlineText: { flex: 1 },
+  stackedLeading: { alignSelf: "flex-start" },
   stackedTrailing: { alignItems: "flex-start" },
 });

@@ -66,7 +66,10 @@ export function ProgressRing({
       <Text
         allowFontScaling={false}
         weight="bold"
-        style={{ fontSize: Math.round(size * 0.23), lineHeight: size / 2 }}
+        style={{
+          fontSize: Math.round(size * (percent === 100 ? 0.2 : 0.23)),
+          lineHeight: size / 2,
+        }}
       >
         {`${percent}%`}
       </Text>

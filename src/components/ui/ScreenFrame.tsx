@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, gradients, spacing } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { PinnedTextArea } from "./Text";
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
   /** Fixed between the header and the content, such as a progress bar. */
@@ -34,9 +35,14 @@ export function ScreenFrame({
       style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}
     >
       <ScreenHeader {...headerProps} />
-      {subheader ? <View style={styles.subheader}>{subheader}</View> : null}
+      {subheader ? (
+        <View style={styles.subheader}>
+          <PinnedTextArea>{subheader}</PinnedTextArea>
+        </View>
+      ) : null}
       <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
       {children}
+      {!hasFooterDivider && <LinearGradient {...gradients.scrollFade} style={styles.scrollFade} />}
       {footer ? (
         <View style={[styles.footer, hasFooterDivider && styles.divider]}>{footer}</View>
       ) : null}
@@ -54,6 +60,8 @@ const styles = StyleSheet.create({
   },
   scrollEdge: { height: 1 },
   visibleScrollEdge: { backgroundColor: colors.track },
+  // As high as the content's bottom padding, so that it covers nothing at the end of the scroll.
+  scrollFade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: "none" },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,

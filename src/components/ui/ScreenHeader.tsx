@@ -8,7 +8,7 @@ import { colors, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { ScreenSlotsContext } from "./screenSlots";
-import { Text } from "./Text";
+import { PinnedTextArea, Text } from "./Text";
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -41,39 +41,40 @@ export function ScreenHeader({
   const isNarrow = useIsNarrow();
   const color = isDark ? colors.white : undefined;
   return (
-    <View style={styles.header}>
-      {slots.topBar}
-      <View style={styles.row}>
-        {hasBackButton && !isTab && (
-          <IconButton
-            icon="chevron-back"
-            label={t("common.back")}
-            variant={isDark ? "overlay" : "outlined"}
-            onPress={onBack}
-          />
-        )}
-        <View style={styles.titles}>
-          {title ? (
-            <Text
-              role="heading"
-              variant={isTab && !isNarrow ? "title" : "heading"}
-              style={!isTab && isNarrow && styles.narrowTitle}
-              color={color}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-          ) : null}
-          {subtitle ? (
-            <Text variant="caption" isMuted color={color} maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </Text>
-          ) : null}
+    <PinnedTextArea>
+      <View style={styles.header}>
+        {slots.topBar}
+        <View style={styles.row}>
+          {hasBackButton && !isTab && (
+            <IconButton
+              icon="chevron-back"
+              label={t("common.back")}
+              variant={isDark ? "overlay" : "outlined"}
+              onPress={onBack}
+            />
+          )}
+          <View style={styles.titles}>
+            {title ? (
+              <Text
+                role="heading"
+                variant={isTab && !isNarrow ? "title" : "heading"}
+                style={!isTab && isNarrow && styles.narrowTitle}
+                color={color}
+                numberOfLines={3}
+              >
+                {title}
+              </Text>
+            ) : null}
+            {subtitle ? (
+              <Text variant="caption" isMuted color={color}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {headerAction ?? slots.headerAction}
         </View>
-        {headerAction ?? slots.headerAction}
       </View>
-    </View>
+    </PinnedTextArea>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import { colors, fonts, type FontWeight, type TextVariant, textVariants } from "@/theme";
@@ -10,6 +10,15 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
 };
+
+const MAX_PINNED_FONT_SCALE = 1.4;
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits the font scale of an area that does not scroll, so that the content keeps its room. */
+export function PinnedTextArea({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -31,9 +40,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textVariants[variant],
         { color: color ?? (isMuted ? colors.textMuted : colors.text) },

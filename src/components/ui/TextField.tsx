@@ -51,6 +51,7 @@ export function TextField({
         {icon && <Icon name={icon} color={colors.textMuted} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? undefined}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}

@@ -23,6 +23,8 @@ export function useScreenScroll(refresh: Refresh | undefined, gap: number): Scre
     scrollProps: {
       contentContainerStyle: { flexGrow: 1, gap, padding: spacing.md, paddingTop: spacing.xxs },
       keyboardShouldPersistTaps: "handled",
+      // The iOS keyboard of a multiline field has no key that closes it.
+      keyboardDismissMode: "interactive",
       // Lets a hardware keyboard scroll a screen that has no control in it.
       tabIndex: 0,
       scrollEventThrottle: 16,

@@ -40,7 +40,7 @@ export const auth = {
   session: {
     expired: {
       title: "Your session ended",
-      message: "Sign in again. Anything not yet sent is safe on this phone, and goes out then.",
+      message: "Sign in again. Anything not yet sent is safe on this phone until you do.",
     },
     disabled: {
       title: "Account disabled",

@@ -3,7 +3,7 @@ export const permissions = {
   heading: "Get SOS ready",
   intro: "Allow all four. SOS does not work properly without them.",
   readyHeading: "SOS is ready",
-  readyIntro: "This phone allows everything that an alarm needs.",
+  readyIntro: "It has all four permissions that it needs.",
   progress: "{{grantedCount, number}} of {{totalCount, number}} allowed",
   granted: "Granted",
   missing: "Missing. {{reason}}",

@@ -88,7 +88,8 @@ export const reports = {
     unknownTitle: "Update Pollpost to answer this",
     unknownMessage: "This question needs a newer version of the app. Your other answers are kept.",
     graceTitle: "This report has closed",
-    graceMessage: "You cannot change it now. Send it by {{time}} and it counts as late.",
+    graceMessage:
+      "You cannot change it, but you can send it until {{time}}. It will count as late.",
     incompleteTitle: "This report closed unfinished",
     incompleteMessage: "It cannot be sent like this. Give your answers to your coordinator.",
     expiredTitle: "This report was not sent in time",
@@ -158,7 +159,7 @@ export const reports = {
   },
   result: {
     waiting: "Your report is safe on this phone. It counts as sent at {{time}}, in time.",
-    waitingLate: "Your report is safe on this phone. It counts as sent at {{time}}, late.",
+    waitingLate: "Your report is safe on this phone. It counts as sent late, at {{time}}.",
     sendingTitle: "Sending your report",
     sent: { title: "Report sent", message: "The team received it at {{time}}. Thank you." },
     sentLate: {

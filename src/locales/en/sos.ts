@@ -10,7 +10,7 @@ export const sos = {
     open: "Open the alarm",
   },
   notice: "This alarm goes to your organisation’s security team, not to emergency services.",
-  arming: { title: "Starting the alarm", cancel: "Cancel alarm" },
+  arming: { title: "Starting the alarm", cancel: "Cancel alarm", cancelled: "Alarm cancelled" },
   title: {
     active: "Alarm active – the security team will call you",
     undelivered: "Your alarm has not reached the team yet",
@@ -91,6 +91,7 @@ export const sos = {
       "Stop only if you are safe. Recording ends, and the team gets this alarm once you are online.",
     confirm: "I am safe, stop the alarm",
     keep: "Keep the alarm on",
+    stopped: "Alarm stopped",
   },
   resolved: {
     title: "The team has closed your alarm",

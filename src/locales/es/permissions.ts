@@ -3,7 +3,7 @@ export const permissions = {
   heading: "Prepara el SOS",
   intro: "Concede los cuatro. Sin ellos, el SOS no funciona bien.",
   readyHeading: "El SOS está listo",
-  readyIntro: "Este teléfono permite todo lo que necesita una alarma.",
+  readyIntro: "Tiene los cuatro permisos que necesita.",
   progress: "Permisos: {{grantedCount, number}} de {{totalCount, number}}",
   granted: "Concedido",
   missing: "Falta. {{reason}}",

@@ -10,7 +10,11 @@ export const sos = {
     open: "Abrir la alarma",
   },
   notice: "Esta alarma va al equipo de seguridad de tu organización, no a emergencias.",
-  arming: { title: "Activando la alarma", cancel: "Cancelar la alarma" },
+  arming: {
+    title: "Activando la alarma",
+    cancel: "Cancelar la alarma",
+    cancelled: "Alarma cancelada",
+  },
   title: {
     active: "Alarma activa – el equipo de seguridad te llamará",
     undelivered: "Tu alarma aún no ha llegado al equipo",
@@ -91,10 +95,11 @@ export const sos = {
       "Detenla solo si estás a salvo. La grabación termina y el equipo recibirá esta alarma cuando tengas conexión.",
     confirm: "Estoy a salvo, detener",
     keep: "Mantener la alarma",
+    stopped: "Alarma detenida",
   },
   resolved: {
     title: "El equipo ha cerrado tu alarma",
-    message: "La grabación se ha detenido. Si sigues en peligro, vuelve a mantener SOS.",
+    message: "La grabación se ha detenido. Si sigues en peligro, mantén pulsado SOS de nuevo.",
     dismiss: "Entendido",
   },
   tracking: {

@@ -3,7 +3,7 @@ export const permissions = {
   heading: "Préparez le SOS",
   intro: "Autorisez les quatre. Sans elles, le SOS ne fonctionne pas bien.",
   readyHeading: "Le SOS est prêt",
-  readyIntro: "Ce téléphone autorise tout ce dont une alarme a besoin.",
+  readyIntro: "Il a les quatre autorisations nécessaires.",
   progress: "Autorisations : {{grantedCount, number}} sur {{totalCount, number}}",
   granted: "Accordée",
   missing: "Manquante. {{reason}}",

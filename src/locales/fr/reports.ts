@@ -60,7 +60,7 @@ export const reports = {
     alsoOpen_other: "{{count}} autres rapports sont ouverts",
     allSent: "Tous les rapports sont envoyés",
     allSentMessage: "Merci. L’équipe a reçu chaque rapport.",
-    noneLeft: "Plus de rapport à remplir",
+    noneLeft: "Aucun autre rapport à remplir",
     waiting_one: "{{count}} rapport est encore en route",
     waiting_other: "{{count}} rapports sont encore en route",
     missed_one: "{{count}} manqué",
@@ -91,7 +91,7 @@ export const reports = {
     graceTitle: "Ce rapport est fermé",
     graceMessage:
       "Vous ne pouvez plus le modifier. Envoyez-le avant {{time}} : il comptera comme en retard.",
-    incompleteTitle: "Ce rapport a fermé inachevé",
+    incompleteTitle: "Ce rapport est fermé et incomplet",
     incompleteMessage: "Il ne peut pas partir ainsi. Donnez vos réponses à votre coordinateur.",
     expiredTitle: "Ce rapport n’a pas été envoyé à temps",
     expiredMessage: "Vos réponses restent sur ce téléphone. Donnez-les à votre coordinateur.",

@@ -10,7 +10,7 @@ export const sos = {
     open: "Ouvrir l’alarme",
   },
   notice: "Cette alarme va à l’équipe de sécurité de votre organisation, pas aux secours.",
-  arming: { title: "L’alarme va partir", cancel: "Annuler l’alarme" },
+  arming: { title: "L’alarme va partir", cancel: "Annuler l’alarme", cancelled: "Alarme annulée" },
   title: {
     active: "Alarme active – l’équipe de sécurité va vous appeler",
     undelivered: "L’équipe n’a pas encore reçu votre alarme",
@@ -44,9 +44,9 @@ export const sos = {
   },
   recording: {
     starting: "L’enregistrement démarre",
-    soundAndVideo: "Son et vidéo enregistrés",
-    sound: "Son enregistré",
-    video: "Vidéo enregistrée sans le son",
+    soundAndVideo: "Enregistrement audio et vidéo",
+    sound: "Enregistrement audio",
+    video: "Enregistrement vidéo sans le son",
     continues: "Le son continue si vous verrouillez le téléphone",
     staysOpen: "Seulement quand l’appli est ouverte",
     foregroundOnly: "Le son s’arrête si vous verrouillez le téléphone",
@@ -93,6 +93,7 @@ export const sos = {
       "Arrêtez seulement si vous êtes en sécurité. L’enregistrement s’arrête, et l’équipe recevra cette alarme au retour du réseau.",
     confirm: "Je suis en sécurité, arrêter",
     keep: "Garder l’alarme",
+    stopped: "Alarme arrêtée",
   },
   resolved: {
     title: "L’équipe a clos votre alarme",

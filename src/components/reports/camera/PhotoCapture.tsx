@@ -58,7 +58,9 @@ export function PhotoCapture({ fieldId, onCapture }: PhotoCaptureProps): ReactNo
     return (
       <Screen
         title={t("reports.camera.title")}
-        footer={<Button label={t("common.retry")} onPress={() => setStatus("idle")} />}
+        footer={
+          <Button label={t("common.retry")} icon="refresh" onPress={() => setStatus("idle")} />
+        }
       >
         <IllustratedState
           scene="camera"

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { goBack, ScreenHeader } from "@/components/ui/ScreenHeader";
-import { Text } from "@/components/ui/Text";
+import { PinnedTextArea, Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { AddPhotoResult } from "@/lib/reports/editor";
 import type { CapturedPhoto } from "@/lib/reports/photos";
@@ -48,13 +48,20 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
       <ScreenHeader title={t("reports.camera.reviewTitle")} isDark />
       <PhotoImage source={{ uri: photo.uri }} contentFit="contain" style={styles.photo} />
       <View style={styles.footer}>
-        {status === "notSaved" || status === "closed" ? (
-          <Banner isAlert tone="danger" icon="alert-circle" title={t(`reports.camera.${status}`)} />
-        ) : (
-          <Text variant="label" weight="regular" color={colors.white} isCentered>
-            {t("reports.camera.reviewHint")}
-          </Text>
-        )}
+        <PinnedTextArea>
+          {status === "notSaved" || status === "closed" ? (
+            <Banner
+              isAlert
+              tone="danger"
+              icon="alert-circle"
+              title={t(`reports.camera.${status}`)}
+            />
+          ) : (
+            <Text variant="label" weight="regular" color={colors.white} isCentered>
+              {t("reports.camera.reviewHint")}
+            </Text>
+          )}
+        </PinnedTextArea>
         <View style={[styles.actions, !isNarrow && styles.inlineActions]}>
           <Button
             variant="translucent"

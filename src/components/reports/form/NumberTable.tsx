@@ -27,15 +27,15 @@ interface NumberRowProps {
 }
 
 function NumberRow({ field, isReadOnly, inputRef, onNext }: NumberRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const cellWidth = CELL_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const control = useFieldControl(field, isReadOnly);
   return (
     <FieldAnchor fieldId={field.id} style={styles.row}>
       <View style={styles.cells}>
-        <Text variant="label" weight="medium" style={styles.label}>
+        <Text variant="label" weight="medium" style={[styles.label, { minWidth: cellWidth }]}>
           {field.label}
         </Text>
-        <View style={{ width: CELL_WIDTH * Math.max(1, fontScale) }}>
+        <View style={{ width: cellWidth }}>
           <NumberInput
             ref={inputRef}
             control={control}
@@ -101,7 +101,7 @@ export function NumberTable({ block, isReadOnly }: NumberTableProps): ReactNode 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingVertical: spacing.xs },
   cells: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  label: { flex: 1, minWidth: CELL_WIDTH },
+  label: { flex: 1 },
   input: { minHeight: sizes.touchTarget, fontSize: 18, textAlign: "right" },
   total: {
     minHeight: sizes.control,

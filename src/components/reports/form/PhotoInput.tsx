@@ -48,7 +48,7 @@ export function PhotoInput({ control }: { control: FieldControl }): ReactNode {
             weight="semibold"
             color={foreground}
             isCentered
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
           >
             {t("reports.photos.take")}
           </Text>

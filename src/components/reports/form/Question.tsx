@@ -56,18 +56,18 @@ export function Question({ field, number, isReadOnly }: QuestionProps): ReactNod
 
   return (
     <FieldAnchor fieldId={field.id} style={[styles.question, number === null && styles.followUp]}>
-      <View style={styles.header}>
-        <View style={styles.text}>
-          <Text variant="label" weight="medium">
+      <View style={styles.text}>
+        <View style={styles.header}>
+          <Text variant="label" weight="medium" style={styles.label}>
             {number === null ? field.label : `${number}. ${field.label}`}
           </Text>
-          <FieldHints field={field} />
+          {field.kind === "photo" && (
+            <Text variant="caption" isMuted isTabular>
+              {t("reports.photos.count", photoCounts)}
+            </Text>
+          )}
         </View>
-        {field.kind === "photo" && (
-          <Text variant="caption" isMuted isTabular>
-            {t("reports.photos.count", photoCounts)}
-          </Text>
-        )}
+        <FieldHints field={field} />
       </View>
       <Input control={control} />
       {control.error ? <FieldError message={control.error} /> : null}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   question: { gap: spacing.xs },
   followUp: { paddingLeft: spacing.sm, borderLeftWidth: 3, borderLeftColor: colors.accentLight },
   header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  label: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Sheet } from "@/components/ui/Sheet";
 import type { SumMismatch } from "@/lib/forms/sumChecks";
 import { useReportEditor } from "@/stores/reportEditor";
 import { useServices } from "@/stores/runtime";
@@ -42,19 +42,22 @@ export function SendButton({ label, onShowField }: SendButtonProps): ReactNode {
   return (
     <>
       <Button label={label} onPress={() => sendReport(false)} />
-      <ConfirmSheet
+      <Sheet
         isOpen={isSheetOpen}
         title={t("reports.sums.sheetTitle")}
         message={t("reports.sums.sheetMessage")}
-        confirmLabel={t("reports.sums.sendAnyway")}
-        cancelLabel={t("reports.sums.lookAgain")}
-        onConfirm={() => sendReport(true)}
         onClose={showFirstMismatch}
       >
         {mismatches.map((mismatch, index) => (
           <SumNotice key={index} mismatch={mismatch} fields={editor.definition.fields} />
         ))}
-      </ConfirmSheet>
+        <Button label={t("reports.sums.lookAgain")} onPress={showFirstMismatch} />
+        <Button
+          variant="secondary"
+          label={t("reports.sums.sendAnyway")}
+          onPress={() => sendReport(true)}
+        />
+      </Sheet>
     </>
   );
 }

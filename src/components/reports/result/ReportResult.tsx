@@ -22,7 +22,11 @@ function FailureActions({ reportId }: { reportId: string }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button label={t("common.retry")} onPress={() => retryReport(observer, reportId)} />
+      <Button
+        label={t("common.retry")}
+        icon="refresh"
+        onPress={() => retryReport(observer, reportId)}
+      />
       <Button
         variant="secondary"
         label={t("reports.result.stop")}
@@ -62,6 +66,7 @@ function ResultActions({ entry: { report, delivery } }: { entry: SubmittedEntry 
         <Button
           variant="secondary"
           label={t("common.retry")}
+          icon="refresh"
           onPress={() => retryReport(observer, report.id)}
         />
       )}
