@@ -156,3 +156,14 @@ test("a recording that is not ADTS uploads whole", async () => {
   const { audioClips } = await getEvidence(scenario.server);
   expect(audioClips.map(({ sizeBytes }) => sizeBytes)).toEqual([bytes.length]);
 });
+
+test("a clip whose upload failed keeps its file, and arrives at the retry", async () => {
+  const scenario = await startWithoutEvents();
+  scenario.phone.network.injectFault(/clips$/, "loseRequest");
+  await startAlarm(scenario);
+  stopAlarm(scenario.observer);
+
+  await scenario.phone.advance(30 * SECOND_MS);
+
+  expect(await getAudibleSec(scenario.server)).toBeCloseTo(3, 0);
+});

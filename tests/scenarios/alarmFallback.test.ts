@@ -156,6 +156,13 @@ describe("a refusal", () => {
     expect(audioClips).toHaveLength(1);
   });
 
+  test("another observer cannot sign in while the alarm runs", async () => {
+    const scenario = await startWithExpiredSession();
+    const { observerCode: login, password } = await scenario.server.createObserver();
+
+    expect(await scenario.runtime.session.signIn({ login, password })).toBe("alarmRunning");
+  });
+
   async function startWithDisabledAccount() {
     const scenario = await startWithoutEvents();
     await startAlarm(scenario);

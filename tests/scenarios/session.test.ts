@@ -127,6 +127,24 @@ describe("the token", () => {
     expect(getStatus(scenario)).toBe("expired");
   });
 
+  test("a late 401 for the previous token does not end the new session", async () => {
+    const scenario = await startSignedIn();
+    let respond;
+    const removeInterceptor = scenario.phone.network.intercept(
+      () => new Promise((resolve) => (respond = resolve)),
+    );
+    const request = scenario.observer.api.client.GET("/tracking");
+    await scenario.phone.waitForIdle();
+    removeInterceptor();
+    await scenario.signIn();
+
+    respond({ status: 401, body: '{"code": "unauthorized", "detail": "Expired"}' });
+    await expect(request).rejects.toThrow("Expired");
+    await scenario.phone.waitForIdle();
+
+    expect(getStatus(scenario)).toBe("signedIn");
+  });
+
   test("a disabled account is signed out at its next request", async () => {
     const scenario = await startSignedIn();
     await scenario.server.query("UPDATE observers SET status = 'disabled'");

@@ -45,6 +45,20 @@ describe("tracking", () => {
     expect(getLocationTask(scenario)).toBeNull();
   });
 
+  test("a late response from before the switch does not start it again", async () => {
+    const scenario = await startTracking();
+    const { data } = await scenario.observer.api.client.GET("/tracking");
+    await switchTracking(scenario.server, { enabled: false });
+    await scenario.observer.sync();
+    const body = JSON.stringify(data);
+    scenario.phone.network.injectFault("GET /tracking", { status: 200, body });
+
+    await scenario.observer.sync();
+    await scenario.phone.waitForIdle();
+
+    expect(getLocationTask(scenario)).toBeNull();
+  });
+
   test("a tracking-off push stops it without the server", async () => {
     const scenario = await startTracking();
     scenario.phone.set({ networkMode: "hanging" });

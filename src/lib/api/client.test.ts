@@ -47,6 +47,14 @@ test("an upload that keeps making progress does not time out", async () => {
   await expect(upload).resolves.toBeUndefined();
 });
 
+test("an upload is not acknowledged by a 2xx response without its id", async () => {
+  const { api } = await createTestApi({
+    uploadFile: async () => ({ status: 200, body: '{"portal": "accepted"}' }),
+  });
+
+  await expect(api.upload(UPLOAD)).rejects.toThrow(NetworkError);
+});
+
 test("an upload whose file is gone fails without a request", async () => {
   const { phone, api } = await createTestApi();
 
