@@ -62,7 +62,7 @@ test("an alarm that the team receives", async ({ page, phone, server, capture })
   await page.getByRole("button", { name: t("profile.signOut.action") }).click();
   await expect(page.getByText(t("profile.blocked.alarm"))).toBeInViewport();
   await capture("profile-sign-out-blocked-by-alarm");
-  await page.getByRole("button", { name: t("common.close") }).click();
+  await page.getByRole("button", { name: t("common.close"), exact: true }).click();
 
   await resolveAsTeam(server);
   await expect(page.getByText(t("sos.resolved.title"))).toBeVisible(SLOW);

@@ -9,9 +9,10 @@ import { colors, radii, sizes, spacing } from "@/theme";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { IllustratedState } from "./IllustratedState";
+import { PinnedTextArea } from "./PinnedTextArea";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
-import { PinnedTextArea, Text } from "./Text";
+import { Text } from "./Text";
 
 interface CameraFrameProps {
   title: string;

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, gradients, spacing } from "@/theme";
 
+import { PinnedTextArea } from "./PinnedTextArea";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
-import { PinnedTextArea } from "./Text";
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
   /** Fixed between the header and the content, such as a progress bar. */

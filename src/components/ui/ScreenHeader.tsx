@@ -7,8 +7,9 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { colors, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
+import { PinnedTextArea } from "./PinnedTextArea";
 import { ScreenSlotsContext } from "./screenSlots";
-import { PinnedTextArea, Text } from "./Text";
+import { Text } from "./Text";
 
 export interface ScreenHeaderProps {
   title?: string;

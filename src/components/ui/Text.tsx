@@ -1,7 +1,9 @@
-import { createContext, type ReactNode, use } from "react";
+import { type ReactNode, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import { colors, fonts, type FontWeight, type TextVariant, textVariants } from "@/theme";
+
+import { MaxFontScaleContext } from "./PinnedTextArea";
 
 /** Large variants start large, and at 200 % one word would be wider than the screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -10,15 +12,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
 };
-
-const MAX_PINNED_FONT_SCALE = 1.4;
-
-const MaxFontScaleContext = createContext<number | undefined>(undefined);
-
-/** Limits the font scale of an area that does not scroll, so that the content keeps its room. */
-export function PinnedTextArea({ children }: { children: ReactNode }): ReactNode {
-  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
-}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

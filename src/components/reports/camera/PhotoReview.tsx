@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { PinnedTextArea } from "@/components/ui/PinnedTextArea";
 import { goBack, ScreenHeader } from "@/components/ui/ScreenHeader";
-import { PinnedTextArea, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { AddPhotoResult } from "@/lib/reports/editor";
 import type { CapturedPhoto } from "@/lib/reports/photos";
