@@ -1,11 +1,12 @@
 import asyncio
 import re
+from datetime import datetime
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select, update
 
-from pollpost.reports.forms import set_form_withdrawn
+from pollpost.reports.forms import extend_form, set_form_withdrawn
 from pollpost.reports.models import Report
 from pollpost.roster.models import Observer
 from tests.factories import create_observer, create_observer_headers, create_station
@@ -127,6 +128,26 @@ async def test_r6_report_sent_after_the_grace_period_is_refused(post_report, clo
     )
 
     assert get_error(response) == (422, "form_closed")
+
+
+async def test_extension_applies_to_the_very_next_report(post_report, closed_form, resources):
+    times = {"startedAt": build_timestamp("11:59:00"), "submittedAt": build_timestamp("12:10:00")}
+    before = await post_report(closed_form, **times)
+
+    await extend_form(resources, "turnout", datetime.fromisoformat(build_timestamp("13:00:00")))
+
+    after = await post_report(closed_form, **times)
+    assert (before.json()["isLate"], after.json()["isLate"]) == (True, False)
+
+
+async def test_earlier_opening_applies_to_the_very_next_report(post_report, resources):
+    window = {"opensAt": "2090-01-01T07:00:00Z", "closesAt": "2090-01-01T08:00:00Z"}
+    form = await publish_form(resources, **window)
+    await post_report(form)
+
+    await publish_form(resources, **window | {"opensAt": build_timestamp("11:00:00")})
+
+    assert (await post_report(form)).status_code == 200
 
 
 async def test_report_started_at_closing_time_is_refused(post_report, closed_form):
