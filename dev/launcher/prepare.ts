@@ -14,7 +14,7 @@ function exitWithMessage(message: string): never {
 /** Runs Python with the server's settings, and exits if it fails. */
 export function runPython(...pythonArguments: string[]): void {
   if (!existsSync(PYTHON)) {
-    exitWithMessage("The server's packages are missing. Run: poetry -C server install");
+    exitWithMessage("The server's packages are missing. Run: (cd server && poetry install)");
   }
   const { status } = spawnSync(PYTHON, pythonArguments, {
     cwd: process.env.INIT_CWD,
