@@ -23,7 +23,7 @@ test("My station", async ({ page, phone, server, capture }) => {
 });
 
 test("My station without a partner or a schedule", async ({ page, phone, server, capture }) => {
-  await phone.signIn(await server.createObserver());
+  await phone.signIn(await server.createObserver({ observer_code: "T4R8C2HD" }));
   await phone.launch("/station");
   await page.getByText(t("station.schedule.noneTitle")).scrollIntoViewIfNeeded();
   await capture("station-no-partner-no-schedule");

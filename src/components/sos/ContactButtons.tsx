@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { logError } from "@/lib/log";
 import { useServices } from "@/stores/runtime";
 import { useSetting } from "@/stores/session";
@@ -19,7 +18,8 @@ export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsPro
   const { t } = useTranslation();
   const { telephony } = useServices();
   const phone = useSetting("teamPhone");
-  const isNarrow = useIsNarrow();
+  // Medium buttons stand where the full labels would wrap in French and Spanish.
+  const hasShortLabels = buttonProps.size === "medium";
   const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
   if (phone === null) return null;
 
@@ -50,14 +50,14 @@ export function ContactButtons({ getSmsBody, ...buttonProps }: ContactButtonsPro
         <Button
           {...sharedProps}
           icon="call"
-          label={t(isNarrow ? "sos.contact.callShort" : "sos.contact.call")}
+          label={t(hasShortLabels ? "sos.contact.callShort" : "sos.contact.call")}
           accessibilityLabel={t("sos.contact.call")}
           onPress={() => void callTeam(phone)}
         />
         <Button
           {...sharedProps}
           icon="chatbox"
-          label={t(isNarrow ? "sos.contact.smsShort" : "sos.contact.sms")}
+          label={t(hasShortLabels ? "sos.contact.smsShort" : "sos.contact.sms")}
           accessibilityLabel={t("sos.contact.sms")}
           onPress={() => void composeSms(phone)}
         />

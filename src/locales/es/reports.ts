@@ -2,7 +2,7 @@ export const reports = {
   title: "Informes",
   opensIn: "Abre en",
   closesIn: "Cierra en",
-  sendWithin: "Envíalo en",
+  sendWithin: "Te quedan",
   progress: "Respuestas: {{answeredCount, number}} de {{questionCount, number}}",
   photosSent_one: "{{sentCount, number}} de {{count}} foto enviada",
   photosSent_other: "{{sentCount, number}} de {{count}} fotos enviadas",
@@ -70,7 +70,7 @@ export const reports = {
   },
   incident: {
     title: "Informar de un incidente",
-    hint: "Cuéntale al equipo qué ha pasado",
+    hint: "Cuenta al equipo qué pasó",
     draftHint: "Tienes un borrador pendiente",
     anyTime: "Envía uno por cada incidente",
   },
