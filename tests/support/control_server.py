@@ -3,6 +3,7 @@
 Prints its address as the first line of output. Exits, and drops its database, when stdin closes.
 """
 
+import asyncio
 import hashlib
 import shutil
 import socket
@@ -15,8 +16,10 @@ from typing import Annotated
 
 import time_machine
 import uvicorn
+from asyncpg import LockNotAvailableError
 from fastapi import APIRouter, Body
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 from starlette.datastructures import Headers
 
 from pollpost.auth import passwords
@@ -63,11 +66,26 @@ def follow_test_time(app):
     return handle_request
 
 
+async def truncate_tables(session):
+    """Never waits for a lock, which could deadlock with a last request of the previous test."""
+    table_names = ", ".join(metadata.tables)
+    while True:
+        try:
+            await session.execute(text(f"LOCK TABLE {table_names} NOWAIT"))
+            break
+        except DBAPIError as error:
+            if error.orig.sqlstate != LockNotAvailableError.sqlstate:
+                raise
+            await session.rollback()
+            await asyncio.sleep(0.02)
+    await session.execute(text(f"TRUNCATE {table_names}"))
+    await session.commit()
+
+
 @router.post("/reset")
 async def reset_state(resources: AppResources, session: DatabaseSession):
     clock.restore_time()
-    await session.execute(text(f"TRUNCATE {', '.join(metadata.tables)}"))
-    await session.commit()
+    await truncate_tables(session)
     for directory in resources.settings.media_directory.iterdir():
         shutil.rmtree(directory)
     return {role: await create_staff_token(resources, role, f"test-{role}") for role in StaffRole}
