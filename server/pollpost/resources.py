@@ -11,6 +11,7 @@ from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
+from pollpost.auth.session_loader import SessionLoader, create_session_loader
 from pollpost.database import create_database_engine, enable_transactions
 from pollpost.events.channels import Channels, open_channels
 from pollpost.media import MediaStorage
@@ -28,6 +29,7 @@ class Resources:
     autocommit_engine: AsyncEngine
     """The same pool without BEGIN and COMMIT round trips, for single-statement hot paths."""
     create_session: async_sessionmaker[AsyncSession]
+    session_loader: SessionLoader
     redis: Redis
     channels: Channels
     media: MediaStorage
@@ -54,6 +56,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
                 engine=engine,
                 autocommit_engine=autocommit_engine,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
+                session_loader=create_session_loader(autocommit_engine),
                 redis=redis,
                 channels=channels,
                 media=MediaStorage(settings.media_directory),

@@ -10,7 +10,6 @@ from sqlalchemy import (
     Text,
     Uuid,
     and_,
-    bindparam,
     cast,
     delete,
     func,
@@ -43,13 +42,6 @@ class AccountDisabledError(UnauthorizedError):
         super().__init__("The account is disabled")
 
 
-_SELECT_SESSION_OBSERVER = (
-    select(Observer.id, Observer.station_id, Observer.status)
-    .join(ObserverSession, ObserverSession.observer_id == Observer.id)
-    .where(ObserverSession.id == bindparam("session_id"))
-)
-
-
 def start_session(session: AsyncSession, settings: Settings, observer_id: UUID) -> str:
     """Add a session row and return its token. The caller commits."""
     now = get_current_time()
@@ -63,14 +55,14 @@ def start_session(session: AsyncSession, settings: Settings, observer_id: UUID) 
 async def authenticate_observer(resources: Resources, token: str) -> AuthenticatedObserver:
     """Raise `UnauthorizedError` unless `token` names a session of an active observer."""
     session_id = decode_session_token(resources.settings, token)
-    async with resources.autocommit_engine.connect() as connection:
-        result = await connection.execute(_SELECT_SESSION_OBSERVER, {"session_id": session_id})
-    row = result.first()
-    if row is None:
+    owner = await resources.session_loader.load(session_id)
+    if owner is None:
         raise UnauthorizedError("The session has ended")
-    if row.status is ObserverStatus.DISABLED:
+    if owner.status is ObserverStatus.DISABLED:
         raise AccountDisabledError
-    return AuthenticatedObserver(id=row.id, session_id=session_id, station_id=row.station_id)
+    return AuthenticatedObserver(
+        id=owner.observer_id, session_id=session_id, station_id=owner.station_id
+    )
 
 
 async def refresh_session(session: AsyncSession, settings: Settings, session_id: UUID) -> str:

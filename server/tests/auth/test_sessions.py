@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import jwt
@@ -5,10 +6,17 @@ import pytest
 from sqlalchemy import select, update
 
 from pollpost.auth.models import ObserverSession
+from pollpost.auth.sessions import authenticate_observer
 from pollpost.auth.tasks import delete_expired_auth_rows
 from pollpost.clock import get_current_time
+from pollpost.errors import UnauthorizedError
 from pollpost.roster.models import Observer, ObserverStatus
-from tests.factories import build_bearer_headers, create_observer_headers, create_observer_token
+from tests.factories import (
+    build_bearer_headers,
+    create_observer,
+    create_observer_headers,
+    create_observer_token,
+)
 
 
 @pytest.fixture
@@ -93,3 +101,27 @@ async def test_expired_session_is_deleted(observer_headers, resources, session, 
     await delete_expired_auth_rows(resources)
 
     assert await session.scalar(select(ObserverSession)) is None
+
+
+def authenticate_together(resources, tokens):
+    calls = [authenticate_observer(resources, token) for token in tokens]
+    return asyncio.gather(*calls, return_exceptions=True)
+
+
+async def test_simultaneous_requests_each_get_their_own_observer(resources):
+    observers = [await create_observer(resources) for _ in range(3)]
+    tokens = [await create_observer_token(resources, observer) for observer in observers]
+
+    results = await authenticate_together(resources, [tokens[index] for index in (2, 0, 2, 1)])
+
+    assert [result.id for result in results] == [observers[index].id for index in (2, 0, 2, 1)]
+
+
+async def test_ended_session_does_not_affect_a_simultaneous_request(client, resources, observer):
+    tokens = [await create_observer_token(resources, observer) for _ in range(2)]
+    await client.post("/auth/logout", headers=build_bearer_headers(tokens[0]))
+
+    ended, valid = await authenticate_together(resources, tokens)
+
+    assert isinstance(ended, UnauthorizedError)
+    assert valid.id == observer.id
