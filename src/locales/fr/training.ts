@@ -48,9 +48,9 @@ export const training = {
     failedMessage: "Vérifiez votre réseau et réessayez. Votre progression est enregistrée.",
     offlineMessage:
       "Connectez-vous à internet pour la regarder. Votre progression est enregistrée.",
-    alarmTitle: "En pause pendant l’alerte",
+    alarmTitle: "En pause pendant l’alarme",
     alarmMessage:
-      "Une vidéo couperait l’enregistrement du son. Reprenez quand l’alerte sera terminée.",
+      "Une vidéo couperait l’enregistrement du son. Reprenez quand l’alarme sera terminée.",
   },
   steps: {
     watch: "Regarder la vidéo",
