@@ -199,37 +199,89 @@ describe("failures", () => {
 });
 
 describe("with storage full", () => {
-  async function sendTwoItems() {
-    const report = createHandler("report", { onAcknowledged: jest.fn() });
-    const { phone, outbox } = await createTestOutbox(report);
+  let consoleError;
+  beforeEach(() => (consoleError = jest.spyOn(console, "error").mockImplementation(() => {})));
+  afterEach(() => consoleError.mockRestore());
+
+  /** Queues the reports "a" and "b" and a photo of "b", and fills the storage before any is sent. */
+  async function startWithFullStorage(send = jest.fn()) {
+    const report = createHandler("report", { send, onAcknowledged: jest.fn() });
+    const photo = createHandler("photo", { lane: "media" });
+    const { phone, outbox } = await createTestOutbox(report, photo);
     outbox.enqueue(report, { id: "a", payload: {} });
     outbox.enqueue(report, { id: "b", payload: {} });
+    outbox.enqueue(photo, { id: "c", payload: {}, parentId: "b" });
     phone.set({ isStorageFull: true });
-    const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
-    await phone.advance(120_000);
-    expect(consoleError).toHaveBeenCalledTimes(2);
-    consoleError.mockRestore();
-    return { phone, outbox, report };
+    await phone.waitForIdle();
+    return { phone, outbox, report, photo };
   }
 
+  const createSendThatFailsOnce = () => jest.fn().mockRejectedValueOnce(new NetworkError());
+
   test("each item is sent once", async () => {
-    const { report } = await sendTwoItems();
+    const { phone, report } = await startWithFullStorage();
+
+    await phone.advance(120_000);
 
     expect(listSentIds(report)).toEqual([["a"], ["b"]]);
   });
 
+  test("each refused acknowledgement is logged once", async () => {
+    const { phone } = await startWithFullStorage();
+
+    await phone.advance(120_000);
+
+    expect(consoleError).toHaveBeenCalledTimes(3);
+  });
+
   test("onAcknowledged waits for the commit", async () => {
-    const { report } = await sendTwoItems();
+    const { phone, report } = await startWithFullStorage();
+
+    await phone.advance(120_000);
 
     expect(report.onAcknowledged).not.toHaveBeenCalled();
   });
 
   test("the acknowledgements are stored once there is free space", async () => {
-    const { phone, outbox } = await sendTwoItems();
+    const { phone, outbox } = await startWithFullStorage();
 
     phone.set({ isStorageFull: false });
     await phone.advance(30_000);
 
     expect(outbox.listStatuses()).toEqual([]);
+  });
+
+  test("a child follows its acknowledged parent", async () => {
+    const { photo } = await startWithFullStorage();
+
+    expect(listSentIds(photo)).toEqual([["c"]]);
+  });
+
+  test("a child waits for a parent that failed", async () => {
+    const { photo } = await startWithFullStorage(jest.fn().mockRejectedValue(new NetworkError()));
+
+    expect(photo.send).not.toHaveBeenCalled();
+  });
+
+  test("a failed item does not block its lane", async () => {
+    const { report } = await startWithFullStorage(createSendThatFailsOnce());
+
+    expect(listSentIds(report)).toEqual([["a"], ["b"]]);
+  });
+
+  test("a failed item is retried after 30 s", async () => {
+    const { phone, report } = await startWithFullStorage(createSendThatFailsOnce());
+
+    await phone.advance(30_000);
+
+    expect(listSentIds(report)).toEqual([["a"], ["b"], ["a"]]);
+  });
+
+  test("retryQueued repeats a failed item at once", async () => {
+    const { outbox, report } = await startWithFullStorage(createSendThatFailsOnce());
+
+    await outbox.retryQueued();
+
+    expect(listSentIds(report)).toEqual([["a"], ["b"], ["a"]]);
   });
 });

@@ -1,10 +1,12 @@
-import { createLaneSender, type LaneSender, type OutboxOptions } from "./laneSender";
-import { clearBackoff, insertItem, listItems, updateItems } from "./storage";
-import type { Lane, Outbox, OutboxRow, OutboxStatus } from "./types";
+import { createLaneSender, type LaneSender } from "./laneSender";
+import { createOutcomes } from "./outcomes";
+import { insertItem, listItems, updateItems } from "./storage";
+import type { Lane, Outbox, OutboxHandler, OutboxOptions, OutboxRow, OutboxStatus } from "./types";
 
 /** Creates the queue that delivers every write at least once. The server drops the repeats. */
 export function createOutbox<Context>(options: OutboxOptions<Context>): Outbox<Context> {
   const { database, onChange } = options;
+  const outcomes = createOutcomes(options);
   let isPaused = false;
 
   function createSender(lane: Lane): LaneSender {
@@ -13,7 +15,12 @@ export function createOutbox<Context>(options: OutboxOptions<Context>): Outbox<C
       onChange();
       if (lane !== "media") void senders.media.drain();
     };
-    return createLaneSender(lane, { ...options, onChange: onLaneChange }, () => isPaused);
+    return createLaneSender(lane, {
+      ...options,
+      outcomes,
+      onChange: onLaneChange,
+      isPaused: () => isPaused,
+    });
   }
 
   const senders: Record<Lane, LaneSender> = {
@@ -43,7 +50,7 @@ export function createOutbox<Context>(options: OutboxOptions<Context>): Outbox<C
     drain,
     async retryQueued() {
       for (const sender of Object.values(senders)) sender.skipNextBackoff();
-      clearBackoff(database);
+      outcomes.clearBackoff();
       await drain();
     },
     retryFailed(id) {
@@ -56,6 +63,8 @@ export function createOutbox<Context>(options: OutboxOptions<Context>): Outbox<C
       onChange();
     },
     listStatuses: (kind) => listItems(database, kind).map(getStatus),
+    listPayloads: <Payload>({ kind }: OutboxHandler<Context, Payload>) =>
+      listItems(database, kind).map(({ payload }) => payload as Payload),
     pause() {
       isPaused = true;
     },

@@ -4,7 +4,7 @@ import { alias } from "drizzle-orm/sqlite-core";
 import { outboxItems } from "@/lib/db/schema/core";
 import type { Database } from "@/lib/device/database";
 
-import type { Lane, OutboxRow } from "./types";
+import type { HeldIds, Lane, OutboxRow } from "./types";
 
 const isQueued = eq(outboxItems.state, "queued");
 const parents = alias(outboxItems, "parents");
@@ -27,12 +27,15 @@ export function findDueItem(
   database: Database,
   lane: Lane,
   now: number,
-  excludedIds: string[],
+  { acknowledgedIds, failedIds }: HeldIds,
 ): OutboxRow | undefined {
   // A last attempt in the future means that the phone's clock moved back.
   const isDue = or(lte(outboxItems.nextAttemptAt, now), gt(outboxItems.lastAttemptAt, now));
-  const isIncluded = notInArray(outboxItems.id, excludedIds);
-  const parent = database.select().from(parents).where(eq(parents.id, outboxItems.parentId));
+  const isIncluded = notInArray(outboxItems.id, [...acknowledgedIds, ...failedIds]);
+  const parent = database
+    .select()
+    .from(parents)
+    .where(and(eq(parents.id, outboxItems.parentId), notInArray(parents.id, acknowledgedIds)));
   return database
     .select()
     .from(outboxItems)

@@ -1,4 +1,6 @@
 import type { outboxItems } from "@/lib/db/schema/core";
+import type { DeviceClock } from "@/lib/device/clock";
+import type { Database } from "@/lib/device/database";
 
 export type OutboxRow = typeof outboxItems.$inferSelect;
 
@@ -47,6 +49,21 @@ export interface OutboxStatus {
   errorDetail: string | null;
 }
 
+export interface OutboxOptions<Context> {
+  database: Database;
+  clock: DeviceClock;
+  handlers: OutboxHandler<Context>[];
+  getContext(): Context;
+  /** Called when an item's status changes. */
+  onChange(): void;
+}
+
+/** The items whose last outcome is in memory only, because storage refused it. */
+export interface HeldIds {
+  acknowledgedIds: string[];
+  failedIds: string[];
+}
+
 export interface Outbox<Context> {
   /**
    * Stores an item and starts sending it once the current synchronous work ends, so it can be
@@ -63,6 +80,7 @@ export interface Outbox<Context> {
   abandon(id: string): void;
   /** Lists the unacknowledged items of one kind, or of all kinds, oldest first. */
   listStatuses(kind?: string): OutboxStatus[];
+  listPayloads<Payload>(handler: OutboxHandler<Context, Payload>): Payload[];
   /** Starts no further request until `resume`. */
   pause(): void;
   resume(): void;
