@@ -167,3 +167,35 @@ test("a clip whose upload failed keeps its file, and arrives at the retry", asyn
 
   expect(await getAudibleSec(scenario.server)).toBeCloseTo(3, 0);
 });
+
+describe("the next start", () => {
+  test("deletes the file of a clip that was acknowledged just before a kill", async () => {
+    const scenario = await startWithoutEvents();
+    await startAlarm(scenario);
+    const { files } = scenario.observer.services;
+    const { deleteFile } = files;
+    jest.spyOn(files, "deleteFile").mockImplementation((path) => {
+      if (path.includes("/evidence/")) scenario.phone.kill();
+      deleteFile(path);
+    });
+    stopAlarm(scenario.observer);
+    await scenario.phone.waitForIdle();
+    expect(listAudioFiles(scenario)).toHaveLength(1);
+
+    await scenario.launch();
+
+    expect(listAudioFiles(scenario)).toEqual([]);
+  });
+
+  test("keeps the file of a clip that is still queued", async () => {
+    const scenario = await startWithoutEvents();
+    await startAlarm(scenario);
+    scenario.phone.set({ networkMode: "offline" });
+    stopAlarm(scenario.observer);
+    await scenario.phone.waitForIdle();
+
+    await scenario.launch();
+
+    expect(listAudioFiles(scenario)).toHaveLength(1);
+  });
+});

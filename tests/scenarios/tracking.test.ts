@@ -59,6 +59,28 @@ describe("tracking", () => {
     expect(getLocationTask(scenario)).toBeNull();
   });
 
+  test("with storage full, points go out from memory", async () => {
+    const scenario = await startTracking();
+    scenario.phone.set({ isStorageFull: true, isLocked: true });
+
+    await scenario.phone.advance(10 * MINUTE_MS);
+
+    expect(await listTrackingPoints(scenario.server)).toHaveLength(3);
+    expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("tracking-point"));
+  });
+
+  test("with storage full, a point that the server refuses does not block the next", async () => {
+    const scenario = await startTracking();
+    scenario.phone.set({ isStorageFull: true, isLocked: true });
+    const body = JSON.stringify({ code: "invalid_input", detail: "lat is out of range" });
+    scenario.phone.network.injectFault("POST /tracking/points", { status: 422, body });
+
+    await scenario.phone.advance(10 * MINUTE_MS);
+
+    expect(await listTrackingPoints(scenario.server)).toHaveLength(2);
+    expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("from memory"));
+  });
+
   test("a tracking-off push stops it without the server", async () => {
     const scenario = await startTracking();
     scenario.phone.set({ networkMode: "hanging" });
@@ -203,6 +225,18 @@ describe("a location request", () => {
     await scenario.phone.waitForIdle();
 
     expect(Date.parse((await getRequest()).point.capturedAt)).toBe(getTimeAt("11:50:08"));
+  });
+
+  test("with storage full, the answer goes out from memory", async () => {
+    const scenario = await startWithoutEvents();
+    scenario.phone.set({ isStorageFull: true });
+    const getRequest = await requestLocation(scenario);
+
+    await emitPush(scenario, { type: "location-request" });
+    await scenario.phone.advance(5 * SECOND_MS);
+
+    expect((await getRequest()).point).not.toBeNull();
+    expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("location-answer"));
   });
 
   test("the periodic background task answers one whose push was lost", async () => {

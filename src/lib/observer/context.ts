@@ -38,15 +38,12 @@ export interface Feature {
   handlers?: OutboxHandler<ObserverContext>[];
   /** Each function exchanges one resource with the server, at every sync. */
   pulls?: Partial<Record<Resource, (context: ObserverContext) => Promise<void>>>;
+  /** Runs when the observer's data opens, before anything can write a new file. */
+  deleteOrphanFiles?(context: ObserverContext): void;
   /** Runs when the observer's data opens. Returns the function that runs when it closes. */
   start?(context: ObserverContext): () => void;
   /** Counts the drafts that can still be sent. They block sign-out. */
   countSendableDrafts?(context: ObserverContext): number;
   /** At sign-out, deletes caches and acknowledged data, and keeps whatever was not delivered. */
   clearCache?(context: ObserverContext): void;
-}
-
-/** Returns the observer's own directory for `name`, relative to the document directory. */
-export function getMediaDirectory(context: ObserverContext, name: string): string {
-  return `observers/${context.observerId}/${name}`;
 }

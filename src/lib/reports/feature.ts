@@ -4,18 +4,18 @@ import { startReminders } from "@/lib/reminders/reminders";
 
 import { countSendableDrafts } from "./entries";
 import { photoHandler, reportHandler } from "./handlers";
-import { deleteOrphanFiles, deleteRejectedPhotos } from "./photos";
+import { deleteOrphanPhotos, deleteRejectedPhotos } from "./photos";
 import { pullForms } from "./pull";
 import { deleteDeliveredReports } from "./storage";
 
 export const reportsFeature: Feature = {
   handlers: [reportHandler, photoHandler],
   pulls: { forms: pullForms },
-  start(context) {
-    deleteOrphanFiles(context);
+  deleteOrphanFiles(context) {
+    deleteOrphanPhotos(context);
     deleteRejectedPhotos(context);
-    return startReminders(context);
   },
+  start: startReminders,
   countSendableDrafts,
   clearCache(context) {
     deleteDeliveredReports(context.database);

@@ -3,7 +3,8 @@ import { and, eq, notInArray } from "drizzle-orm";
 import { reportPhotos } from "@/lib/db/schema/reports";
 import type { Database } from "@/lib/device/database";
 import { logError } from "@/lib/log";
-import { getMediaDirectory, type ObserverContext } from "@/lib/observer/context";
+import type { ObserverContext } from "@/lib/observer/context";
+import { deleteMediaFile, deleteOrphanFiles, getMediaDirectory } from "@/lib/observer/mediaFiles";
 
 export type Photo = typeof reportPhotos.$inferSelect;
 
@@ -13,13 +14,11 @@ export interface CapturedPhoto {
   takenAt: number;
 }
 
-const DIRECTORY_NAME = "photos";
-
 /** Compressing deletes the camera's file, so a retry after a failed move starts from the copy. */
 const compressedUris = new WeakMap<CapturedPhoto, string>();
 
 export function getPhotoPath(context: ObserverContext, photoId: string): string {
-  return `${getMediaDirectory(context, DIRECTORY_NAME)}/${photoId}.jpg`;
+  return `${getMediaDirectory(context, "photos")}/${photoId}.jpg`;
 }
 
 /** Compresses a camera's output into the observer's directory. Resolves to the photo's id. */
@@ -67,28 +66,13 @@ export function deleteOtherPhotoRows(
     .map(({ id }) => id);
 }
 
-function deleteFile(context: ObserverContext, path: string): void {
-  try {
-    context.services.files.deleteFile(path);
-  } catch (error) {
-    // The work that released the file has succeeded, and the next start deletes the orphan.
-    logError(`Deleting path=${path}`, error);
-  }
-}
-
-/** Call this only after the rows are gone, so that no row ever lacks its file. */
 export function deletePhotoFiles(context: ObserverContext, photoIds: string[]): void {
-  for (const photoId of photoIds) deleteFile(context, getPhotoPath(context, photoId));
+  for (const photoId of photoIds) deleteMediaFile(context, getPhotoPath(context, photoId));
 }
 
-/** Deletes the files without a row, which a kill between the two writes leaves behind. */
-export function deleteOrphanFiles(context: ObserverContext): void {
-  const photos = listPhotos(context.database);
-  const usedPaths = new Set(photos.map(({ id }) => getPhotoPath(context, id)));
-  const paths = context.services.files.listFiles(getMediaDirectory(context, DIRECTORY_NAME));
-  for (const path of paths) {
-    if (!usedPaths.has(path)) deleteFile(context, path);
-  }
+export function deleteOrphanPhotos(context: ObserverContext): void {
+  const usedPaths = listPhotos(context.database).map(({ id }) => getPhotoPath(context, id));
+  deleteOrphanFiles(context, "photos", usedPaths);
 }
 
 /** Deletes the camera's files of photos that were retaken, or never accepted. */

@@ -1,11 +1,11 @@
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAlarmQueue } from "@/lib/observer/fallbackQueue";
 import { createPoint, getLatestFix, type Point } from "@/lib/tracking/fixes";
 import { getSlotTime, isPointDue } from "@/lib/tracking/throttle";
 
 import { alarmPointHandler, alarmStartHandler, alarmStopHandler } from "./alarmHandlers";
 import { getRunningAlarm, saveAlarm, updateAlarm } from "./alarmState";
 import { type Alarm, createAlarm, isActivated, isActivationDue, POINT_INTERVAL_MS } from "./rules";
-import { getUrgentQueue } from "./urgentQueue";
 
 /*
  * Each transition queues its request before it stores the new state. After a kill between the
@@ -45,7 +45,7 @@ function activateAlarm(context: ObserverContext, alarm: Alarm): void {
   const { id } = alarm;
   const first = createDuePoint(context, alarm);
   const payload = { id, startedAt: new Date(alarm.startedAt).toISOString(), point: first?.point };
-  getUrgentQueue(context).enqueue(alarmStartHandler, { id, payload });
+  getAlarmQueue(context).enqueue(alarmStartHandler, { id, payload });
   const activatedAt = context.serverClock.getTime();
   updateAlarm(context, id, { state: "active", activatedAt, lastSlotAt: first?.slotAt ?? null });
 }
@@ -62,7 +62,7 @@ export function storeAlarmPointIfDue(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
   const next = alarm && isActivated(alarm) && createDuePoint(context, alarm);
   if (!next) return;
-  getUrgentQueue(context).enqueue(alarmPointHandler, {
+  getAlarmQueue(context).enqueue(alarmPointHandler, {
     id: next.point.id,
     parentId: alarm.id,
     payload: { alarmId: alarm.id, point: next.point },
@@ -75,7 +75,7 @@ export function stopAlarm(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
   if (!alarm || !isActivated(alarm)) return;
   const endedAt = context.serverClock.getTime();
-  getUrgentQueue(context).enqueue(alarmStopHandler, {
+  getAlarmQueue(context).enqueue(alarmStopHandler, {
     id: `${alarm.id}/stop`,
     parentId: alarm.id,
     payload: { alarmId: alarm.id, endedAt: new Date(endedAt).toISOString() },

@@ -1,6 +1,7 @@
 import type { DeviceClock } from "@/lib/device/clock";
 import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAlarmQueue, getTrackingQueue } from "@/lib/observer/fallbackQueue";
 import { answerLocationRequests } from "@/lib/tracking/locationRequests";
 import type { LocationUpdates } from "@/lib/tracking/locationUpdates";
 
@@ -9,7 +10,6 @@ import { retrySavingAlarm } from "./alarmState";
 import type { AudioCapture } from "./audioCapture";
 import { fallBackToSmsIfDue } from "./sms";
 import { pollAlarmStatusIfDue } from "./statusPoll";
-import { getUrgentQueue } from "./urgentQueue";
 import type { VideoCapture } from "./videoCapture";
 
 const CAPTURE_START_TIMEOUT_MS = 3_000;
@@ -60,10 +60,13 @@ export async function processAlarmTick(context: ObserverContext, capture: Captur
   // An upload can outlast a background task, so nothing waits for it.
   void outbox.drain("media");
   await runSteps({
-    sendFromMemory: () => getUrgentQueue(context).flush(),
+    sendFromMemory: () => getAlarmQueue(context).flush(),
     sendFromOutbox: () => outbox.drain("urgent"),
     pollStatus: () => pollAlarmStatusIfDue(context),
-    answerLocationRequests: () => answerLocationRequests(context).then(() => outbox.drain("data")),
+    async sendLocations() {
+      await answerLocationRequests(context);
+      await Promise.all([getTrackingQueue(context).flush(), outbox.drain("data")]);
+    },
     async fallBackToSms() {
       // Android's composer sends the app to the background, where capture cannot start.
       await waitAtMost(services.clock, captureStart, CAPTURE_START_TIMEOUT_MS);

@@ -4,12 +4,12 @@ import { hasElapsed, isRetryDue } from "@/lib/clock/elapsed";
 import type { AudioRecording, AudioStatus } from "@/lib/device/audio";
 import { logError, logFailure, runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAlarmQueue } from "@/lib/observer/fallbackQueue";
 import { ensureAccessLoaded, getAccess } from "@/lib/permissions/access";
 import { createSerialRunner } from "@/lib/serialRunner";
 
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { addRecording, restartChunkTime, splitRecordings } from "./audioChunks";
-import { getUrgentQueue } from "./urgentQueue";
 
 const RETRY_DELAY_MS = 5_000;
 /** A call often ends by itself, and the same recording then continues. */
@@ -111,7 +111,7 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   function queueClosedChunks(): void {
     if (!isRetryDue(splitFailedAt, clock.getTime(), RETRY_DELAY_MS)) return;
     // A clip must not be sent before an alarm that is waiting in memory.
-    if (!getUrgentQueue(context).isEmpty()) return;
+    if (!getAlarmQueue(context).isEmpty()) return;
     try {
       splitRecordings(context, open && { id: open.id, isGrowing: open.status !== "interrupted" });
       splitFailedAt = null;

@@ -1,4 +1,5 @@
-import { getMediaDirectory, type ObserverContext, type SendHandler } from "@/lib/observer/context";
+import type { ObserverContext, SendHandler } from "@/lib/observer/context";
+import { deleteMediaFile, deleteOrphanFiles, getMediaDirectory } from "@/lib/observer/mediaFiles";
 
 import { findAlarm, updateAlarm } from "./alarmState";
 
@@ -29,7 +30,7 @@ function createClipHandler(kind: Clip["kind"], priority: number): SendHandler<Cl
         },
       }),
     onAcknowledged(context, [{ payload: clip }]) {
-      context.services.files.deleteFile(clip.path);
+      deleteMediaFile(context, clip.path);
       const sentClipCount = (findAlarm(context, clip.alarmId)?.sentClipCount ?? 0) + 1;
       updateAlarm(context, clip.alarmId, { sentClipCount });
     },
@@ -49,6 +50,12 @@ export function getClipPath(context: ObserverContext, fileName: string): string 
 export function enqueueClip(context: ObserverContext, clip: Clip): void {
   const item = { id: context.services.createId(), parentId: clip.alarmId, payload: clip };
   context.outbox.enqueue(CLIP_HANDLERS[clip.kind], item);
+}
+
+export function deleteOrphanClips(context: ObserverContext): void {
+  const clips = Object.values(CLIP_HANDLERS).flatMap(context.outbox.listPayloads);
+  const usedPaths = clips.map(({ path }) => path);
+  deleteOrphanFiles(context, "evidence", usedPaths);
 }
 
 /** Counts the alarm's clips that the server has not acknowledged. */

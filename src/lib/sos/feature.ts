@@ -6,7 +6,7 @@ import { clearTrackingState, pullTracking } from "@/lib/tracking/trackingState";
 
 import { alarmPointHandler, alarmStartHandler, alarmStopHandler } from "./alarmHandlers";
 import { clearAlarms } from "./alarmState";
-import { CLIP_HANDLERS } from "./clips";
+import { CLIP_HANDLERS, deleteOrphanClips } from "./clips";
 
 export const safetyFeature: Feature = {
   handlers: [
@@ -18,6 +18,7 @@ export const safetyFeature: Feature = {
     locationAnswerHandler,
   ],
   pulls: { tracking: pullTracking, device: reportDevice },
+  deleteOrphanFiles: deleteOrphanClips,
   clearCache(context) {
     clearAlarms(context);
     clearTrackingState(context);

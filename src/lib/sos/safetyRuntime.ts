@@ -1,7 +1,8 @@
 import { hasElapsed } from "@/lib/clock/elapsed";
 import type { LocationFix } from "@/lib/device/location";
-import { logError, runDetached } from "@/lib/log";
+import { runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAlarmQueue, getTrackingQueue } from "@/lib/observer/fallbackQueue";
 import { getAccess, getAccessStore, refreshAccess } from "@/lib/permissions/access";
 import { startChannelNameUpdates } from "@/lib/push/channels";
 import { startDeviceReports } from "@/lib/push/deviceReport";
@@ -23,7 +24,6 @@ import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { type Capture, processAlarmTick } from "./alarmTick";
 import { createAudioCapture } from "./audioCapture";
 import { pollAlarmStatus } from "./statusPoll";
-import { getUrgentQueue } from "./urgentQueue";
 import { createVideoCapture } from "./videoCapture";
 
 /** More often than points, so that a missed fix or a restart of the task delays a point little. */
@@ -51,13 +51,13 @@ function getLocationDemand(context: ObserverContext): LocationDemand | null {
 }
 
 function hasAlarmWork(context: ObserverContext): boolean {
-  return getRunningAlarm(context) !== null || !getUrgentQueue(context).isEmpty();
+  return getRunningAlarm(context) !== null || !getAlarmQueue(context).isEmpty();
 }
 
 function getTickIntervalMs(context: ObserverContext): number | null {
   if (hasAlarmWork(context)) return ALARM_TICK_INTERVAL_MS;
   const isLocating = isTrackingOn(context) || listOpenRequestIds(context).length > 0;
-  return isLocating ? TRACKING_TICK_INTERVAL_MS : null;
+  return isLocating || !getTrackingQueue(context).isEmpty() ? TRACKING_TICK_INTERVAL_MS : null;
 }
 
 export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
@@ -97,12 +97,7 @@ export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
   }
 
   async function handleFix(locationFix: LocationFix): Promise<void> {
-    const fix = await storeFix(context, locationFix);
-    try {
-      storeTrackingPoint(context, fix);
-    } catch (error) {
-      logError("Storing a tracking point", error);
-    }
+    storeTrackingPoint(context, await storeFix(context, locationFix));
     await processTick();
   }
 

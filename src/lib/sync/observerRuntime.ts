@@ -65,6 +65,7 @@ export async function openObserverRuntime(options: ObserverOptions): Promise<Obs
   context.authorization.subscribe((state) =>
     state.isAuthorized ? outbox.resume() : outbox.pause(),
   );
+  for (const feature of FEATURES) feature.deleteOrphanFiles?.(context);
   const safety = startSafetyRuntime(context);
   const stopFunctions = [
     ...FEATURES.map((feature) => feature.start?.(context)),

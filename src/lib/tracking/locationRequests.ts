@@ -3,6 +3,7 @@ import type { Schemas } from "@/lib/api/types";
 import { hasElapsed } from "@/lib/clock/elapsed";
 import { logError } from "@/lib/log";
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
+import { getTrackingQueue } from "@/lib/observer/fallbackQueue";
 import { definePerObserver } from "@/lib/observer/perObserver";
 import { refreshAccess } from "@/lib/permissions/access";
 
@@ -42,7 +43,7 @@ export function listOpenRequestIds(context: ObserverContext): string[] {
 function answerOpenRequests(context: ObserverContext, createAnswer: () => Answer): void {
   getFixWait(context).startedAt = null;
   for (const id of listOpenRequestIds(context)) {
-    context.outbox.enqueue(locationAnswerHandler, { id, payload: createAnswer() });
+    getTrackingQueue(context).enqueue(locationAnswerHandler, { id, payload: createAnswer() });
     const ids = [id, ...getTrackingState(context).answeredRequestIds];
     updateTrackingState(context, { answeredRequestIds: ids.slice(0, REMEMBERED_REQUEST_COUNT) });
   }

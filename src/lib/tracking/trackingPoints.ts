@@ -1,5 +1,6 @@
 import { readData } from "@/lib/api/responses";
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
+import { getTrackingQueue } from "@/lib/observer/fallbackQueue";
 
 import { createPoint, type Fix, type Point } from "./fixes";
 import { getSlotTime, isPointDue } from "./throttle";
@@ -32,5 +33,5 @@ export function storeTrackingPoint(context: ObserverContext, fix: Fix): void {
 
   const point = createPoint(context, fix);
   updateTrackingState(context, { lastSlotAt: getSlotTime(lastSlotAt, now, intervalMs) });
-  context.outbox.enqueue(trackingPointHandler, { id: point.id, payload: point });
+  getTrackingQueue(context).enqueue(trackingPointHandler, { id: point.id, payload: point });
 }
