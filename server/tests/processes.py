@@ -2,15 +2,18 @@
 
 import asyncio
 import inspect
+import json
 import os
 import signal
 import socket
 import subprocess
 import sys
+from pathlib import Path
 
 from pydantic import SecretStr
 
 START_TIMEOUT_SEC = 60
+CLI_PATH = Path(sys.executable).with_name("pollpost")
 
 
 async def wait_until(get_result, timeout_sec=10):
@@ -120,6 +123,27 @@ class WorkerProcess(ManagedProcess):
             directory / "worker.log",
             environment=build_environment(settings),
         )
+
+
+class WatchProcess(ManagedProcess):
+    """`pollpost watch-alarms`, with its output redirected to a file."""
+
+    def __init__(self, settings, directory):
+        super().__init__(
+            [CLI_PATH, "watch-alarms"],
+            directory / "watch-alarms.log",
+            environment=build_environment(settings),
+        )
+
+    async def wait_for_event(self, event_type):
+        """Return the newest event, once it has the type `event_type`."""
+
+        def find_event():
+            *complete_lines, _ = self.read_log().split("\n")
+            events = [json.loads(line) for line in complete_lines if line.startswith("{")]
+            return events and events[-1]["type"] == event_type and events[-1]
+
+        return await wait_until(find_event, START_TIMEOUT_SEC)
 
 
 class RedisProcess(ManagedProcess):

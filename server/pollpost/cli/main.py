@@ -16,6 +16,7 @@ from pollpost.cli import (
     staff_keys,
     tracking,
     training,
+    watch,
 )
 from pollpost.main import create_app
 
@@ -27,7 +28,18 @@ app = typer.Typer(
     pretty_exceptions_show_locals=False,
 )
 
-for group in (imports, roster, packages, staff_keys, reports, training, messages, tracking, sos):
+for group in (
+    imports,
+    roster,
+    packages,
+    staff_keys,
+    reports,
+    training,
+    messages,
+    tracking,
+    watch,
+    sos,
+):
     app.add_typer(group.app)
 
 

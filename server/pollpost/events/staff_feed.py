@@ -26,6 +26,8 @@ from pollpost.tracking.models import AccessAction
 
 SNAPSHOT_INTERVAL_SEC = 10.0
 FIRST_SNAPSHOT_DELAY_SEC = 1.0
+# A connection that the network dropped silently would otherwise block the feed for many minutes.
+LOAD_TIMEOUT_SEC = 10.0
 MAX_INCIDENT_COUNT = 20
 
 
@@ -49,7 +51,7 @@ class StaffFeed:
             while True:
                 await self._has_work.wait()
                 self._has_work.clear()
-                for event in await self._load_events():
+                for event in await asyncio.wait_for(self._load_events(), LOAD_TIMEOUT_SEC):
                     await send_event(event)
 
     async def _schedule_snapshots(self) -> NoReturn:

@@ -3,6 +3,8 @@ from uuid import uuid4
 import httpx
 import pytest
 
+from tests.databases import create_temporary_database
+from tests.faults.postgres import create_cluster
 from tests.reports.factories import build_photo_request, build_report, publish_form
 
 
@@ -25,3 +27,16 @@ async def post_photo(phone, form, observer):
     report = build_report(form, observer, values={"voters": 1, "record": [photo_id]})
     await phone.post("/reports", json=report)
     return lambda content: phone.post(**build_photo_request(report["id"], photo_id, content))
+
+
+@pytest.fixture
+async def postgres():
+    with create_cluster() as process:
+        async with process:
+            yield process
+
+
+@pytest.fixture
+def cluster_settings(postgres, settings):
+    with create_temporary_database(postgres.url) as database_url:
+        yield settings.model_copy(update={"database_url": database_url})

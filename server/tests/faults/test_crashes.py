@@ -3,15 +3,12 @@
 import asyncio
 
 import httpx
-import pytest
 from sqlalchemy import select
 
 from pollpost.reports.models import Report
 from pollpost.resources import open_resources
 from pollpost.sos.models import SosAlarm
-from tests.databases import create_temporary_database
 from tests.factories import create_observer, create_observer_headers
-from tests.faults.postgres import create_cluster
 from tests.processes import ApiProcess, wait_until
 from tests.reports.factories import build_report, publish_form
 from tests.sos.support import build_alarm
@@ -81,19 +78,6 @@ async def read_stored_writes(settings):
         reports = await session.execute(select(Report.id, Report.server_ack))
         alarm_ids = await session.scalars(select(SosAlarm.id))
         return {str(row.id): row.server_ack for row in reports}, set(map(str, alarm_ids))
-
-
-@pytest.fixture
-async def postgres():
-    with create_cluster() as process:
-        async with process:
-            yield process
-
-
-@pytest.fixture
-def cluster_settings(postgres, settings):
-    with create_temporary_database(postgres.url) as database_url:
-        yield settings.model_copy(update={"database_url": database_url})
 
 
 async def test_v2_acknowledged_writes_exist_once_after_the_api_process_is_killed(
