@@ -43,6 +43,10 @@ export function createFakeFiles(
         process.call(() => void documents.set(path, takeTemporaryFile(sourceUri))),
       getUri: (path) => getUri(documents.get(path) ?? new Uint8Array()),
       getSize: (path) => documents.get(path)?.length ?? null,
+      getFreeBytes() {
+        const { isStorageFull, freeBytes } = process.state.getState();
+        return isStorageFull ? 0 : freeBytes;
+      },
       readBytes: (path, offset, length) => readFile(documents, path).slice(offset, offset + length),
       writeBytes(path, bytes) {
         assertFreeSpace(process.state.getState());

@@ -31,6 +31,8 @@ export interface PhoneConditions {
   isAppInFront: boolean;
   isInCall: boolean;
   isStorageFull: boolean;
+  /** What the phone reports unless `isStorageFull`. Writes do not change it. */
+  freeBytes: number;
   isKeychainFailing: boolean;
   isCameraFailing: boolean;
   hasSimCard: boolean;
@@ -73,6 +75,7 @@ export function createInitialState(time: number): PhoneState {
     isAppInFront: true,
     isInCall: false,
     isStorageFull: false,
+    freeBytes: 4 * 1024 ** 3,
     isKeychainFailing: false,
     isCameraFailing: false,
     hasSimCard: true,

@@ -6,7 +6,13 @@ export interface Files {
   getUri(path: string): string;
   /** Returns the size in bytes, or null if there is no such file. */
   getSize(path: string): number | null;
+  /**
+   * Returns the free space of the volume, or Infinity if the system does not report it. Android
+   * includes blocks that are reserved for the system, so a write can fail above zero.
+   */
+  getFreeBytes(): number;
   readBytes(path: string, offset: number, length: number): Uint8Array;
+  /** Replaces the file. Throws unless every byte was written. */
   writeBytes(path: string, bytes: Uint8Array): void;
   /** Returns the paths of the files directly in `directory`, which need not exist. */
   listFiles(directory: string): string[];

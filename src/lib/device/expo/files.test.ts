@@ -1,4 +1,4 @@
-import { Directory, File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import { files, uploadFile } from "./files";
 
@@ -10,6 +10,7 @@ const mockFile = {
   move: jest.fn(),
   open: jest.fn(),
   upload: jest.fn(),
+  write: jest.fn(),
 };
 
 jest.mock("expo-file-system", () => ({
@@ -74,6 +75,39 @@ test("readBytes closes the handle when the read fails", () => {
 
   expect(() => files.readBytes("a.aac", 0, 1)).toThrow("Read failed");
   expect(close).toHaveBeenCalled();
+});
+
+describe("writeBytes", () => {
+  /** Like FileChannel.write on Android, it writes the bytes that fit and throws nothing. */
+  function limitFreeSpace(freeBytes: number) {
+    mockFile.write.mockImplementation(function (bytes) {
+      this.size = Math.min(bytes.length, freeBytes);
+    });
+  }
+
+  test("writes bytes that fit", () => {
+    limitFreeSpace(8);
+
+    files.writeBytes("a.aac", new Uint8Array(8));
+
+    expect(mockFile.write).toHaveBeenCalledWith(new Uint8Array(8));
+  });
+
+  test("throws when storage fills during the write", () => {
+    limitFreeSpace(5);
+
+    expect(() => files.writeBytes("a.aac", new Uint8Array(8))).toThrow("Wrote 5 of 8 bytes");
+  });
+});
+
+test.each([
+  [4096, 4096],
+  [0, 0],
+  [null, Infinity],
+])("availableDiskSpace=%s gives %s free bytes", (availableDiskSpace, expected) => {
+  Object.assign(Paths, { availableDiskSpace });
+
+  expect(files.getFreeBytes()).toBe(expected);
 });
 
 test("a missing directory has no files", () => {

@@ -28,6 +28,8 @@ export const files: Files = {
     const file = getFile(path);
     return file.exists ? file.size : null;
   },
+  // iOS gives null if it cannot read the volume's attributes.
+  getFreeBytes: () => Paths.availableDiskSpace ?? Infinity,
   readBytes(path, offset, length) {
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {
@@ -37,7 +39,14 @@ export const files: Files = {
       handle.close();
     }
   },
-  writeBytes: (path, bytes) => getFileWithParent(path).write(bytes),
+  writeBytes(path, bytes) {
+    const file = getFileWithParent(path);
+    file.write(bytes);
+    // When storage fills during the write, Android reports success and leaves a truncated file.
+    if (file.size !== bytes.length) {
+      throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to path=${path}`);
+    }
+  },
   listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     return listDirectory(directory).map((file) => `${directoryPath}/${file.name}`);
