@@ -29,7 +29,7 @@ ColumnMapOption = Annotated[
     typer.Option(metavar="COLUMN=HEADER", help="Read a column from another header. Repeatable."),
 ]
 EncodingOption = Annotated[
-    str | None, typer.Option(help="Of a CSV file, such as cp1250. Detected by default.")
+    str | None, typer.Option(help="For a CSV file that is not UTF-8, such as cp1250.")
 ]
 SheetOption = Annotated[str | None, typer.Option(help="The sheet of a workbook to read.")]
 DateOrderOption = Annotated[DateOrder | None, typer.Option(help="For dates such as 03/04/2027.")]
@@ -168,7 +168,7 @@ def _print_summary(summary: ImportSummary) -> None:
     origin = f"sheet {source.sheet_name!r}" if source.sheet_name else f"{source.encoding} text"
     typer.echo(f"Rows: {summary.row_count}, from {origin}")
     if source.encoding and source.sample_words:
-        typer.echo(f"If any of {source.sample_words} is misspelled, pass --encoding.")
+        typer.echo(f"If any of {source.sample_words} is misspelled, pass another --encoding.")
     if source.ignored_columns:
         typer.echo(f"Ignored columns: {', '.join(source.ignored_columns)}")
     if isinstance(summary, RecordImportSummary):

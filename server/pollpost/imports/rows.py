@@ -9,6 +9,7 @@ from typing import Generic, TypeVar
 from pydantic import BaseModel, ValidationError
 
 from pollpost.imports.cells import CellFormats, clean_text
+from pollpost.imports.encodings import find_sample_words
 from pollpost.imports.errors import ImportProblems, InvalidImportError
 from pollpost.imports.headers import Header, find_header
 from pollpost.imports.schemas import ImportOptions, ImportSource
@@ -20,7 +21,6 @@ from pollpost.settings import Settings
 Row = TypeVar("Row", bound=BaseModel)
 
 SPREADSHEET_ERROR_VALUES = ("#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A")
-MAX_SAMPLE_WORD_COUNT = 12
 
 _CONTROL_CHARACTER = re.compile("[\x00-\x09\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffd]")
 
@@ -110,7 +110,7 @@ def _describe_source(header: Header) -> ImportSource:
     table = header.table
     return ImportSource(
         encoding=table.encoding,
-        sample_words=_find_sample_words(table),
+        sample_words=find_sample_words(cell for row in table.rows for cell in row),
         sheet_name=table.sheet_name,
         ignored_columns=[
             cell
@@ -118,18 +118,6 @@ def _describe_source(header: Header) -> ImportSource:
             if cell and index not in header.column_indexes.values()
         ],
     )
-
-
-def _find_sample_words(table: Table) -> list[str]:
-    cells = (cell for row in table.rows for cell in row if not cell.isascii())
-    words_by_character = {
-        character: word
-        for cell in cells
-        for word in cell.split()
-        for character in word
-        if not character.isascii()
-    }
-    return list(dict.fromkeys(words_by_character.values()))[:MAX_SAMPLE_WORD_COUNT]
 
 
 def _read_values(

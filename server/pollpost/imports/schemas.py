@@ -11,7 +11,7 @@ class ImportOptions(StaffInputModel):
     column_map: list[str] = Field(default_factory=list)
     """Entries such as `number=precinct_id`: the import's column, then the file's header."""
     encoding: str | None = None
-    """Of a CSV file. Detected by default."""
+    """Needed for a CSV file that is not UTF-8, such as `cp1250`."""
     sheet: str | None = None
     """Needed where several sheets of a workbook have the columns."""
     date_order: DateOrder | None = None

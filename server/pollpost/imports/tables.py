@@ -14,9 +14,7 @@ from pathlib import Path
 from typing import TYPE_CHECKING
 from xml.etree.ElementTree import ParseError
 
-import chardetng_py
-import webencodings
-
+from pollpost.imports.encodings import decode_text
 from pollpost.imports.errors import InvalidImportError
 
 if TYPE_CHECKING:
@@ -76,26 +74,10 @@ def read_tables(file: SourceFile, encoding: str | None) -> list[Table]:
     return [_read_csv(file, encoding)]
 
 
-def _decode_text(file: SourceFile, encoding: str | None) -> tuple[str, str]:
-    """Return the text and its encoding. Without `encoding`, decode as Firefox does."""
-    try:
-        if encoding:
-            return file.content.decode(encoding).removeprefix("\ufeff"), encoding
-        text, detected_encoding = webencodings.decode(
-            file.content, chardetng_py.detect(file.content, allow_utf8=True), errors="strict"
-        )
-    except (UnicodeError, LookupError) as error:
-        raise InvalidImportError(
-            f"{file.name} cannot be decoded: {error}. "
-            "Pass its encoding with --encoding, or save it as UTF-8 CSV or as .xlsx."
-        ) from error
-    return text, detected_encoding.name
-
-
 def _read_csv(file: SourceFile, encoding: str | None) -> Table:
     import clevercsv
 
-    text, encoding = _decode_text(file, encoding)
+    text, encoding = decode_text(file.name, file.content, encoding)
     if "\0" in text:
         line_number = text.count("\n", 0, text.index("\0")) + 1
         raise InvalidImportError(
