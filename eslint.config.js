@@ -21,7 +21,7 @@ const IMPORT_ZONES = [
   },
   {
     target: "./src/lib/outbox/**",
-    from: "./src/lib/!(outbox|api|db|device)/**",
+    from: "./src/lib/!(outbox|api|clock|db|device)/**",
     message: "The outbox imports no feature; it receives their handlers.",
   },
 ];
