@@ -1,6 +1,12 @@
 import { stopAlarm } from "@/lib/sos/alarm";
 import { getEvidence } from "@tests/support/securityTeam";
-import { SECOND_MS, startAlarm, startArming, startWithoutEvents } from "@tests/support/sos";
+import {
+  MINUTE_MS,
+  SECOND_MS,
+  startAlarm,
+  startArming,
+  startWithoutEvents,
+} from "@tests/support/sos";
 
 /** Mounts a camera view whenever the runtime requests one, as the screen does. */
 async function startWithCameraView(openCamera = (phone) => phone.app.camera.open("video")) {
@@ -76,4 +82,42 @@ test("a camera that fails at once is tried again only every 5 s", async () => {
 
   expect(record).toHaveBeenCalledTimes(3);
   expect(scenario.takeLoggedErrors()).toHaveLength(3);
+});
+
+describe("with 200 MB of free storage", () => {
+  async function recordForFiveMinutes(networkMode) {
+    const scenario = await startWithCameraView();
+    scenario.phone.set({ freeBytes: 200 * 1024 * 1024 });
+    await startAlarm(scenario);
+    scenario.phone.set({ networkMode });
+    await scenario.phone.advance(5 * MINUTE_MS);
+    return scenario;
+  }
+
+  test("video goes on while its clips upload", async () => {
+    const scenario = await recordForFiveMinutes("online");
+
+    expect(await listClipDurations(scenario)).toHaveLength(10);
+  });
+
+  test("video stops after four unsent clips", async () => {
+    const { observer } = await recordForFiveMinutes("offline");
+
+    expect(observer.outbox.listStatuses("alarm-video")).toHaveLength(4);
+  });
+
+  test("the status says that video is out of space", async () => {
+    const { observer } = await recordForFiveMinutes("offline");
+
+    expect(observer.safety.video.store.getState().isOutOfSpace).toBe(true);
+  });
+
+  test("video starts again once the clips are sent", async () => {
+    const { phone } = await recordForFiveMinutes("offline");
+
+    phone.set({ networkMode: "online" });
+    await phone.advance(SECOND_MS);
+
+    expect(phone.app.camera.getPurpose()).toBe("video");
+  });
 });

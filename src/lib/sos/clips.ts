@@ -3,6 +3,11 @@ import { deleteMediaFile, deleteOrphanFiles, getMediaDirectory } from "@/lib/obs
 
 import { findAlarm, updateAlarm } from "./alarmState";
 
+/** Kept for audio and the database. Android counts 100 MB or more of system blocks as free. */
+const RESERVED_BYTES = 250 * 1024 * 1024;
+/** About 16 MB, which lets a nearly full phone record for as long as its clips upload. */
+const MAX_CLIP_COUNT_IN_RESERVE = 4;
+
 export interface Clip {
   alarmId: string;
   kind: "audio" | "video";
@@ -50,6 +55,12 @@ export function getClipPath(context: ObserverContext, fileName: string): string 
 export function enqueueClip(context: ObserverContext, clip: Clip): void {
   const item = { id: context.services.createId(), parentId: clip.alarmId, payload: clip };
   context.outbox.enqueue(CLIP_HANDLERS[clip.kind], item);
+}
+
+/** Offline, video would fill the phone at 480 MB an hour, and that would end the audio too. */
+export function hasSpaceForVideo({ services, outbox }: ObserverContext): boolean {
+  if (services.files.getFreeBytes() >= RESERVED_BYTES) return true;
+  return outbox.listStatuses(CLIP_HANDLERS.video.kind).length < MAX_CLIP_COUNT_IN_RESERVE;
 }
 
 export function deleteOrphanClips(context: ObserverContext): void {

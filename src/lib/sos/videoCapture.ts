@@ -7,7 +7,7 @@ import type { ObserverContext } from "@/lib/observer/context";
 import { getAccess } from "@/lib/permissions/access";
 
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
-import { enqueueClip, getClipPath } from "./clips";
+import { enqueueClip, getClipPath, hasSpaceForVideo } from "./clips";
 import { isActivated } from "./rules";
 
 const CLIP_DURATION_MS = 30_000;
@@ -21,6 +21,8 @@ export interface VideoState {
   /** True until that view has really left the screen. */
   isViewMounted: boolean;
   isRecording: boolean;
+  /** True while unsent clips hold all the space that video may take. */
+  isOutOfSpace: boolean;
 }
 
 export interface VideoCapture {
@@ -68,6 +70,7 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
     viewKey: null,
     isViewMounted: false,
     isRecording: false,
+    isOutOfSpace: false,
   }));
   let session: Session | null = null;
   let sessionCount = 0;
@@ -76,12 +79,14 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
 
   function getAlarmIdToRecord(): string | null {
     const alarm = getRunningAlarm(context);
+    if (!alarm || !isActivated(alarm)) return null;
     const canRecord =
       lifecycle.isForeground() &&
       claimCount === 0 &&
       getAccess(context)?.camera === "granted" &&
-      !getAlarmStore(context).getState().isStorageFull;
-    return alarm && isActivated(alarm) && canRecord ? alarm.id : null;
+      !getAlarmStore(context).getState().isStorageFull &&
+      hasSpaceForVideo(context);
+    return canRecord ? alarm.id : null;
   }
 
   function endSession(): void {
@@ -128,6 +133,9 @@ export function createVideoCapture(context: ObserverContext): VideoCapture {
   }
 
   function reconcile(): void {
+    store.setState({
+      isOutOfSpace: getRunningAlarm(context) !== null && !hasSpaceForVideo(context),
+    });
     if (session) return superviseSession(session);
     const alarmId = getAlarmIdToRecord();
     const isDue = isRetryDue(failedAt, clock.getTime(), RETRY_DELAY_MS);
