@@ -7,8 +7,22 @@ jest.mock("@react-native-community/netinfo", () => ({
   addEventListener: jest.fn(),
 }));
 
-function reportState(isConnected: boolean | null) {
-  jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({ isConnected });
+// The states that ConnectivityReceiver.java builds on Android.
+const UNKNOWN = { type: "unknown", isConnected: false, isInternetReachable: false };
+const NONE = { type: "none", isConnected: false, isInternetReachable: false };
+const WIFI = { type: "wifi", isConnected: true, isInternetReachable: true };
+const CELLULAR = { type: "cellular", isConnected: true, isInternetReachable: true };
+const NO_SERVICE = { ...CELLULAR, isInternetReachable: false };
+
+function reportState(state) {
+  jest.mocked(NetInfo.addEventListener).mock.lastCall[0](state);
+}
+
+function collectEvents(states) {
+  const events = [];
+  createNetwork().subscribe((isConnected) => events.push(isConnected));
+  states.forEach(reportState);
+  return events;
 }
 
 test("NetInfo sends no probe", () => {
@@ -17,19 +31,30 @@ test("NetInfo sends no probe", () => {
   expect(jest.mocked(NetInfo.configure).mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-test("an unknown state counts as connected", () => {
+test.each([
+  [UNKNOWN, true],
+  [NO_SERVICE, true],
+  [NONE, false],
+])("the state %j has isConnected=%s", (state, expected) => {
   const network = createNetwork();
 
-  reportState(null);
+  reportState(state);
 
-  expect(network.isConnected()).toBe(true);
+  expect(network.isConnected()).toBe(expected);
+});
+
+test("a start without a network is reported", () => {
+  expect(collectEvents([NONE])).toEqual([false]);
 });
 
 test("listeners receive only changes", () => {
-  const listener = jest.fn();
-  createNetwork().subscribe(listener);
+  expect(collectEvents([WIFI, WIFI, NONE, NONE, WIFI])).toEqual([false, true]);
+});
 
-  [true, false, false, true].forEach(reportState);
+test("the return of service is reported, although the phone stayed connected", () => {
+  expect(collectEvents([CELLULAR, NO_SERVICE, CELLULAR])).toEqual([true]);
+});
 
-  expect(listener.mock.calls).toEqual([[false], [true]]);
+test("a change from Wi-Fi to mobile data is reported", () => {
+  expect(collectEvents([WIFI, CELLULAR])).toEqual([true]);
 });

@@ -1,4 +1,4 @@
-import NetInfo from "@react-native-community/netinfo";
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 
 import { runDetached } from "@/lib/log";
 
@@ -6,22 +6,34 @@ import { createListeners } from "../listeners";
 import type { Network } from "../network";
 import { lifecycle } from "./lifecycle";
 
+/** NetInfo's own `isConnected` is also false for the type `unknown`, which it reports at start-up. */
+function hasNetwork(state: NetInfoState | null): boolean {
+  return state?.type !== "none";
+}
+
+/** Android stays connected while it has no service, and then only `isInternetReachable` changes. */
+function hasConnectionChanged(previous: NetInfoState | null, state: NetInfoState): boolean {
+  if (!previous) return !hasNetwork(state);
+  if (previous.type !== state.type) return true;
+  return hasNetwork(state) && !previous.isInternetReachable && state.isInternetReachable === true;
+}
+
 export function createNetwork(): Network {
   const listeners = createListeners<boolean>();
-  // Until the system reports otherwise, a request is worth trying.
-  let isConnected = true;
+  let lastState: NetInfoState | null = null;
 
-  // NetInfo would probe a Google address. The app's own requests show whether the API is reachable.
+  // On iOS, NetInfo would probe an address every minute, and every 5 seconds while that fails.
+  // The app's own requests show whether the API is reachable. Android never runs the probe.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener((state) => {
-    if (state.isConnected === null || state.isConnected === isConnected) return;
-    isConnected = state.isConnected;
-    runDetached("Handling a network change", listeners.emit(isConnected));
+    const hasChanged = hasConnectionChanged(lastState, state);
+    lastState = state;
+    if (hasChanged) runDetached("Handling a network change", listeners.emit(hasNetwork(state)));
   });
   // iOS reports no change that happened while the app was suspended.
   lifecycle.subscribe((isForeground) => {
     if (isForeground) runDetached("Reading the network state", NetInfo.refresh());
   });
 
-  return { isConnected: () => isConnected, subscribe: listeners.subscribe };
+  return { isConnected: () => hasNetwork(lastState), subscribe: listeners.subscribe };
 }
