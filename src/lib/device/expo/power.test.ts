@@ -1,13 +1,21 @@
 import { getBatteryLevelAsync } from "expo-battery";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { power } from "./power";
 
+const mockTags = new Set<string>();
+let mockWindow: { isKeptOn: boolean } | null;
+
 jest.mock("expo-battery", () => ({ getBatteryLevelAsync: jest.fn() }));
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+// Follows ExpoKeepAwakeManager.kt, whose tags outlive an activity and its window.
 jest.mock("expo-keep-awake", () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
+  async activateKeepAwakeAsync(tag) {
+    if (mockTags.size === 0) mockWindow.isKeptOn = true;
+    mockTags.add(tag);
+  },
+  async deactivateKeepAwake(tag) {
+    if (!mockWindow) throw new Error("The current activity is no longer available");
+    if (mockTags.delete(tag) && mockTags.size === 0) mockWindow.isKeptOn = false;
+  },
 }));
 
 test.each([
@@ -20,13 +28,37 @@ test.each([
   expect(await power.getBatteryPercent()).toBe(expected);
 });
 
-test("releasing one screen lock leaves another in force", () => {
-  const releaseFirst = power.keepScreenAwake();
-  power.keepScreenAwake();
-  const [[firstTag], [secondTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+describe("keepScreenAwake", () => {
+  beforeEach(() => {
+    mockTags.clear();
+    mockWindow = { isKeptOn: false };
+  });
 
-  releaseFirst();
+  test("allows auto-lock after its release", () => {
+    power.keepScreenAwake()();
 
-  expect(deactivateKeepAwake).toHaveBeenCalledWith(firstTag);
-  expect(firstTag).not.toBe(secondTag);
+    expect(mockWindow.isKeptOn).toBe(false);
+  });
+
+  test("holds while another caller has not released it", () => {
+    const [releaseFirst, releaseSecond] = [power.keepScreenAwake(), power.keepScreenAwake()];
+
+    releaseFirst();
+
+    expect(mockWindow.isKeptOn).toBe(true);
+    releaseSecond();
+  });
+
+  test("works again after the app was swiped away and reopened", () => {
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    const releaseOld = power.keepScreenAwake();
+    mockWindow = null;
+    releaseOld();
+    mockWindow = { isKeptOn: false };
+
+    const release = power.keepScreenAwake();
+
+    expect(mockWindow.isKeptOn).toBe(true);
+    release();
+  });
 });
