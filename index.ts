@@ -12,6 +12,6 @@ import { getAppRuntime, runBackgroundSync } from "@/lib/sync/appRuntime";
 // a screen, and it unregisters a task that is not defined by then.
 const wakeApp = createWakeApp(() => getAppRuntime(services).start());
 const services: DeviceServices = createExpoServices(wakeApp);
-startPeriodicSync(wakeApp, () => runBackgroundSync(services));
+startPeriodicSync(() => runBackgroundSync(services));
 
 registerRootComponent(() => createElement(App, { services }));

@@ -2,7 +2,7 @@ import { logFailure } from "@/lib/log";
 
 import type { DeviceClock } from "./clock";
 
-/** Android ends a background job after 15 seconds. */
+/** Android ends the job of a location fix after 15 seconds, and a push gets little more. */
 const TASK_TIMEOUT_MS = 12_000;
 
 /** Resolves when `work` has ended or timed out, and never rejects. Late work runs on. */
@@ -12,13 +12,16 @@ export type RunBackgroundTask = (name: string, work: () => Promise<void>) => Pro
  * Overlapping tasks share one deadline. Android runs timers during tasks for at most ten minutes,
  * and starts that period again only after a moment with no task pending.
  */
-export function createBackgroundTaskRunner(clock: DeviceClock): RunBackgroundTask {
+export function createBackgroundTaskRunner(
+  clock: DeviceClock,
+  timeoutMs = TASK_TIMEOUT_MS,
+): RunBackgroundTask {
   let period: { deadline: Promise<void>; cancel(): void; taskCount: number } | null = null;
 
   function startPeriod(): NonNullable<typeof period> {
     let cancel = (): void => {};
     const deadline = new Promise<void>((resolve) => {
-      cancel = clock.setTimeout(resolve, TASK_TIMEOUT_MS);
+      cancel = clock.setTimeout(resolve, timeoutMs);
     });
     return { deadline, cancel, taskCount: 0 };
   }
