@@ -79,6 +79,23 @@ describe("startUpdates", () => {
     expect(getTaskOptions()).not.toHaveProperty("foregroundService");
   });
 
+  test("starts degraded on a phone that locked just before the call", async () => {
+    native.startLocationUpdatesAsync.mockRejectedValueOnce(
+      Object.assign(new Error("Couldn't start the foreground service"), {
+        code: "ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED",
+      }),
+    );
+
+    expect(await createTestLocation().location.startUpdates(SOS)).toBe("degraded");
+    expect(getTaskOptions()).not.toHaveProperty("foregroundService");
+  });
+
+  test("rejects with any other native error", async () => {
+    native.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("Not authorized"));
+
+    await expect(createTestLocation().location.startUpdates(SOS)).rejects.toThrow("Not authorized");
+  });
+
   test("in the background stays full if the foreground started it", async () => {
     const { location } = createTestLocation();
     await location.startUpdates(SOS);

@@ -10,6 +10,7 @@ import { lifecycle } from "./lifecycle";
 import type { WakeApp } from "./wakeApp";
 
 const TASK_NAME = "location";
+const BACKGROUND_START_ERROR_CODE = "ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED";
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 
 function convertFix({ coords, timestamp }: ExpoLocation.LocationObject): LocationFix {
@@ -23,7 +24,10 @@ function convertFix({ coords, timestamp }: ExpoLocation.LocationObject): Locatio
   };
 }
 
-function buildTaskOptions(options: LocationUpdateOptions): ExpoLocation.LocationTaskOptions {
+function buildTaskOptions(
+  options: LocationUpdateOptions,
+  isForeground: boolean,
+): ExpoLocation.LocationTaskOptions {
   const { Accuracy } = ExpoLocation;
   // With either system's defaults, a stationary phone gets no fix.
   const androidOptions = { timeInterval: options.intervalMs, distanceInterval: 0 };
@@ -33,7 +37,7 @@ function buildTaskOptions(options: LocationUpdateOptions): ExpoLocation.Location
     accuracy: options.purpose === "sos" ? Accuracy.BestForNavigation : Accuracy.High,
     ...(Platform.OS === "ios" ? iosOptions : androidOptions),
     // Android refuses a foreground service from the background, but leaves a running one in place.
-    ...(lifecycle.isForeground() && {
+    ...(isForeground && {
       foregroundService: {
         notificationTitle: options.notification.title,
         notificationBody: options.notification.body,
@@ -41,6 +45,23 @@ function buildTaskOptions(options: LocationUpdateOptions): ExpoLocation.Location
       },
     }),
   };
+}
+
+/** Resolves to whether the task was started in the foreground. */
+async function startTask(options: LocationUpdateOptions, isForeground: boolean): Promise<boolean> {
+  try {
+    await ExpoLocation.startLocationUpdatesAsync(
+      TASK_NAME,
+      buildTaskOptions(options, isForeground),
+    );
+    return isForeground;
+  } catch (error) {
+    // Android can lock before the app learns of it, and then no timer is left to try again.
+    const isRefused =
+      error instanceof Error && "code" in error && error.code === BACKGROUND_START_ERROR_CODE;
+    if (isForeground && isRefused) return startTask(options, false);
+    throw error;
+  }
 }
 
 async function assertEnabled(): Promise<void> {
@@ -74,9 +95,8 @@ export function createLocation(wakeApp: WakeApp): Location {
       if (mode === "full") return mode;
       throw new Error("Starting location in the background needs the background permission");
     }
-    const newMode = lifecycle.isForeground() || mode === "full" ? "full" : "degraded";
-    await ExpoLocation.startLocationUpdatesAsync(TASK_NAME, buildTaskOptions(options));
-    mode = newMode;
+    const isStartedInForeground = await startTask(options, lifecycle.isForeground());
+    mode = isStartedInForeground || mode === "full" ? "full" : "degraded";
     return mode;
   }
 
