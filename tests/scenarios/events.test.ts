@@ -67,6 +67,18 @@ describe("events", () => {
     expect(listNotifications(scenario)).toEqual([]);
   });
 
+  test("a push in the background keeps its task running until the sync has ended", async () => {
+    const scenario = await startWithoutEvents();
+    scenario.phone.set({ isLocked: true, networkMode: "slow" });
+
+    const statusAtEnd = scenario.phone.app.push
+      .emit({ ...MESSAGE_EVENT, id: "1" })
+      .then(() => scenario.observer.synchronizer.store.getState().status);
+    await scenario.phone.advance(10 * SECOND_MS);
+
+    expect(await statusAtEnd).toBe("idle");
+  });
+
   test("a repeated event causes one sync", async () => {
     const { scenario, sendFrame } = await startWithFakeSockets();
     const syncCount = countSyncs(scenario);

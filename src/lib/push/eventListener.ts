@@ -40,7 +40,9 @@ export function startEventListener(
 
     // In the background a timer may never fire, and the team is waiting for a location.
     const isAboutLocation = event.type === "tracking-changed" || event.type === "location-request";
-    if (isAboutLocation && !lifecycle.isForeground()) return context.sync();
+    // The system suspends the app when a push has been handled, so its sync has to end first.
+    const isImmediatePush = source === "push" && event.syncWithinSec === 0;
+    if ((isAboutLocation || isImmediatePush) && !lifecycle.isForeground()) return context.sync();
     delayedSync.schedule(event.syncWithinSec);
 
     // The operating system shows a push by itself, but only while the app is in the background.
