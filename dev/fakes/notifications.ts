@@ -27,7 +27,8 @@ export function createFakeNotifications(process: FakeProcess): Notifications {
   function setTimers(scheduled: PhoneState["scheduledNotifications"]): void {
     for (const cancelTimer of cancelTimers) cancelTimer();
     cancelTimers = scheduled.map(({ deviceTime, ...notification }) => {
-      const delayMs = Math.min(deviceTime - process.getDeviceTime(), MAX_DELAY_MS);
+      const showTime = deviceTime + state.getState().notificationDelayMs;
+      const delayMs = Math.min(showTime - process.getDeviceTime(), MAX_DELAY_MS);
       return process.clock.setTimeout(() => show(notification), delayMs);
     });
   }

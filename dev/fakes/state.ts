@@ -49,6 +49,8 @@ export interface PhoneConditions {
   isBatteryOptimized: boolean;
   photoSize: ImageSize;
   languageTags: string[];
+  /** How late a scheduled notification is shown, as on Android without exact alarms. */
+  notificationDelayMs: number;
   pushToken: string | null;
 }
 
@@ -97,6 +99,7 @@ export function createInitialState(time: number): PhoneState {
     isBatteryOptimized: false,
     photoSize: { width: 3000, height: 4000 },
     languageTags: ["en-GB"],
+    notificationDelayMs: 0,
     pushToken: null,
     locationTask: null,
     shownNotifications: [],

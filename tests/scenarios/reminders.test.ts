@@ -1,7 +1,9 @@
 import { fillForm, publishForm, sendReport, startWithForm } from "@tests/support/reports";
 import { getInstantAt, getTimeAt } from "@tests/support/scenario";
+import { MINUTE_MS } from "@tests/support/sos";
 
 const listScheduled = ({ phone }) => phone.state.getState().scheduledNotifications;
+const listShown = ({ phone }) => phone.state.getState().shownNotifications;
 const listTimes = (scenario) => listScheduled(scenario).map(({ deviceTime }) => deviceTime);
 
 async function syncPhone({ observer, phone }) {
@@ -60,6 +62,35 @@ test("on a phone that is 3 hours fast, reminders are set by its own clock", asyn
   await syncPhone(scenario);
 
   expect(listTimes(scenario)).toEqual([getTimeAt("14:50")]);
+});
+
+describe("on a phone that shows notifications 15 minutes late", () => {
+  /** Relaunches, so that the reminders are scheduled with the delay. */
+  async function startWithDelay(time: string) {
+    const scenario = await startWithForm({ time });
+    scenario.phone.set({ notificationDelayMs: 15 * MINUTE_MS });
+    await scenario.launch();
+    return scenario;
+  }
+
+  test("a sync does not cancel a reminder that is overdue", async () => {
+    const scenario = await startWithDelay("10:59");
+    await scenario.phone.advance(2 * MINUTE_MS);
+
+    await syncPhone(scenario);
+    await scenario.phone.advance(14 * MINUTE_MS);
+
+    expect(listShown(scenario)).toMatchObject([{ body: expect.stringMatching(/is open now/) }]);
+  });
+
+  test("a sync cancels an overdue reminder once its form has closed", async () => {
+    const scenario = await startWithDelay("11:49");
+    await scenario.phone.advance(12 * MINUTE_MS);
+
+    await syncPhone(scenario);
+
+    expect(listTimes(scenario)).toEqual([]);
+  });
 });
 
 test("reminders follow the language", async () => {

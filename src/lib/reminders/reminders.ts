@@ -1,5 +1,5 @@
 import type { LocalNotification, Notifications } from "@/lib/device/notifications";
-import { listForms } from "@/lib/forms/storage";
+import { type Form, listForms } from "@/lib/forms/storage";
 import { getFormatters } from "@/lib/i18n/formatters";
 import { i18n } from "@/lib/i18n/i18n";
 import { runDetached } from "@/lib/log";
@@ -7,16 +7,22 @@ import type { ObserverContext } from "@/lib/observer/context";
 import { listReports } from "@/lib/reports/storage";
 import { createSerialRunner } from "@/lib/serialRunner";
 
-import { planReminders, type Reminder } from "./plan";
+import { listDueReminders, planReminders, type Reminder } from "./plan";
 
 const ID_PREFIX = "report-reminder:";
 
-interface ScheduledReminder {
-  notification: LocalNotification;
-  deviceTime: number;
+interface Schedule {
+  upcoming: { notification: LocalNotification; deviceTime: number }[];
+  /** Android can be late with these, and cancelling one would lose it. */
+  dueIds: string[];
 }
 
-function buildNotification(context: ObserverContext, { kind, form }: Reminder): LocalNotification {
+function getReminderId({ kind, form }: Reminder): string {
+  return `${ID_PREFIX}${kind}:${form.id}`;
+}
+
+function buildNotification(context: ObserverContext, reminder: Reminder): LocalNotification {
+  const { kind, form } = reminder;
   const { formatClockTime, formatDuration } = getFormatters(context);
   // The text is written days ahead, so it names no day.
   const values = {
@@ -24,7 +30,7 @@ function buildNotification(context: ObserverContext, { kind, form }: Reminder): 
     duration: formatDuration(form.closesAt - form.opensAt),
   };
   return {
-    id: `${ID_PREFIX}${kind}:${form.id}`,
+    id: getReminderId(reminder),
     channel: "reminders",
     title: form.title,
     body: i18n.t(`reports.reminders.${kind}`, values),
@@ -32,29 +38,36 @@ function buildNotification(context: ObserverContext, { kind, form }: Reminder): 
   };
 }
 
-function buildSchedule(context: ObserverContext): ScheduledReminder[] {
-  const { database, serverClock } = context;
+function listUnsentForms({ database }: ObserverContext): Form[] {
   const submittedReports = listReports(database).filter(({ submittedAt }) => submittedAt !== null);
-  const unsentForms = listForms(database).filter(
+  return listForms(database).filter(
     ({ id }) => !submittedReports.some(({ formId }) => formId === id),
   );
-  const offsetMs = serverClock.convertDeviceTime(0);
-  return planReminders(unsentForms, serverClock.getTime()).map((reminder) => ({
-    notification: buildNotification(context, reminder),
-    // The operating system fires by the phone's own clock, which may be wrong.
-    deviceTime: reminder.time - offsetMs,
-  }));
+}
+
+function buildSchedule(context: ObserverContext): Schedule {
+  const unsentForms = listUnsentForms(context);
+  const now = context.serverClock.getTime();
+  const offsetMs = context.serverClock.convertDeviceTime(0);
+  return {
+    upcoming: planReminders(unsentForms, now).map((reminder) => ({
+      notification: buildNotification(context, reminder),
+      // The operating system fires by the phone's own clock, which may be wrong.
+      deviceTime: reminder.time - offsetMs,
+    })),
+    dueIds: listDueReminders(unsentForms, now).map(getReminderId),
+  };
 }
 
 async function replaceSchedule(
   notifications: Notifications,
-  schedule: ScheduledReminder[],
+  { upcoming, dueIds }: Schedule,
 ): Promise<void> {
-  const plannedIds = schedule.map(({ notification }) => notification.id);
+  const keptIds = [...dueIds, ...upcoming.map(({ notification }) => notification.id)];
   for (const id of await notifications.getScheduledIds()) {
-    if (id.startsWith(ID_PREFIX) && !plannedIds.includes(id)) await notifications.cancel(id);
+    if (id.startsWith(ID_PREFIX) && !keptIds.includes(id)) await notifications.cancel(id);
   }
-  for (const { notification, deviceTime } of schedule) {
+  for (const { notification, deviceTime } of upcoming) {
     await notifications.schedule(notification, deviceTime);
   }
 }
@@ -68,7 +81,7 @@ export function startReminders(context: ObserverContext): () => void {
   let appliedJson: string | undefined;
 
   const applySchedule = createSerialRunner(async () => {
-    const schedule = isStopped ? [] : buildSchedule(context);
+    const schedule = isStopped ? { upcoming: [], dueIds: [] } : buildSchedule(context);
     const json = JSON.stringify(schedule);
     if (json === appliedJson) return;
     appliedJson = undefined;
