@@ -37,6 +37,7 @@ export default function createConfig(): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      // App Store Connect requires the motion text, because expo-location links Core Motion.
       infoPlist: { ...usageDescriptions.en, CFBundleAllowMixedLocalizations: true },
       config: { usesNonExemptEncryption: false },
     },
@@ -50,8 +51,12 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: "./assets/adaptive-icon-monochrome.png",
         backgroundColor: PRIMARY_COLOR,
       },
-      // The location task's jobs need it.
-      permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+      permissions: [
+        // The location task's jobs need it.
+        "android.permission.RECEIVE_BOOT_COMPLETED",
+        // Without it, Android 12 and later can show a reminder up to an hour late.
+        "android.permission.SCHEDULE_EXACT_ALARM",
+      ],
       blockedPermissions: [
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -74,7 +79,6 @@ export default function createConfig(): ExpoConfig {
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: "./assets/notification-icon.png",
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
         },
       ],
       [

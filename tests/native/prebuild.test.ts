@@ -61,6 +61,7 @@ describe("the Android manifest", () => {
       "POST_NOTIFICATIONS",
       "RECEIVE_BOOT_COMPLETED",
       "RECORD_AUDIO",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
     ]);
   });
@@ -94,6 +95,7 @@ describe("the iOS property list", () => {
     "NSLocationAlwaysAndWhenInUseUsageDescription",
     "NSLocationWhenInUseUsageDescription",
     "NSMicrophoneUsageDescription",
+    "NSMotionUsageDescription",
   ];
 
   test("has the background modes of SOS, tracking, push and the periodic sync", () => {
