@@ -18,7 +18,7 @@ export interface Files {
   listFiles(directory: string): string[];
   /** Does nothing if there is no such file. */
   deleteFile(path: string): void;
-  /** Deletes what the camera and `compressImage` left in the cache. Call it while neither runs. */
+  /** Deletes what the camera, `compressImage` and uploads left in the cache, while none runs. */
   deleteTemporaryFiles(): void;
 }
 

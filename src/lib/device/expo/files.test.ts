@@ -124,6 +124,12 @@ test("deleteTemporaryFiles deletes the files in the camera's cache directory", (
   expect(photo.delete).toHaveBeenCalledTimes(1);
 });
 
+test("deleteTemporaryFiles also clears the copies that iOS makes of uploads", () => {
+  files.deleteTemporaryFiles();
+
+  expect(Directory).toHaveBeenCalledWith("file:///cache", "uploads");
+});
+
 test("an upload is multipart, in a foreground session", async () => {
   await uploadFile(UPLOAD);
 

@@ -2,8 +2,11 @@ import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
 
 import type { Files, UploadFile } from "../files";
 
-/** Where expo-camera and expo-image-manipulator write, in the cache directory of both systems. */
-const TEMPORARY_DIRECTORY_NAMES = ["Camera", "ImageManipulator"];
+/**
+ * Where expo-camera and expo-image-manipulator write, in the cache directory of both systems. iOS
+ * copies each upload to `uploads`, where it stays if the process is killed.
+ */
+const TEMPORARY_DIRECTORY_NAMES = ["Camera", "ImageManipulator", "uploads"];
 
 function listDirectory(directory: Directory): File[] {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
