@@ -11,10 +11,16 @@ export const fonts = {
 
 export type FontWeight = Exclude<keyof typeof fonts, "heading">;
 
+/**
+ * League Spartan declares an ascent of 0.70 em, and its accented capitals reach 0.90 em. A phone,
+ * unlike a browser, clips text to its view, so the view extends upwards.
+ */
+const headingFont = { fontFamily: fonts.heading, paddingTop: 5, marginTop: -5 };
+
 export const textVariants = {
-  display: { fontFamily: fonts.heading, fontSize: 38, lineHeight: 42 },
-  title: { fontFamily: fonts.heading, fontSize: 28, lineHeight: 32 },
-  heading: { fontFamily: fonts.heading, fontSize: 22, lineHeight: 26 },
+  display: { ...headingFont, fontSize: 38, lineHeight: 42 },
+  title: { ...headingFont, fontSize: 28, lineHeight: 32 },
+  heading: { ...headingFont, fontSize: 22, lineHeight: 26 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
   label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

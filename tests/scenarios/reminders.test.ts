@@ -18,7 +18,7 @@ test("reminders are set for the opening and for 10 minutes before closing", asyn
     {
       deviceTime: getTimeAt("11:00"),
       title: "Turnout",
-      body: "This report is open now. You have 1 h to send it.",
+      body: "This report is open now. You have 1\u00A0h to send it.",
     },
     {
       deviceTime: getTimeAt("11:50"),

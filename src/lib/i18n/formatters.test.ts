@@ -54,8 +54,10 @@ test.each([
   [5 * HOUR, "5 h"],
   [5 * HOUR + 48 * MINUTE, "5 h 48 min"],
   [51 * HOUR + 10 * MINUTE, "2 d 3 h"],
-])("a duration of %d ms reads %s", (durationMs, expected) => {
-  expect(createBelgradeFormatters().formatDuration(durationMs)).toBe(expected);
+])("a duration of %d ms reads %s, with no-break spaces", (durationMs, expected) => {
+  expect(createBelgradeFormatters().formatDuration(durationMs)).toBe(
+    expected.replaceAll(" ", "\u00A0"),
+  );
 });
 
 test("a time zone that the phone does not know falls back to the phone's own", () => {

@@ -8,6 +8,8 @@ import { splitDuration } from "./durations";
 import { i18n, selectLanguage } from "./i18n";
 import { formatInZone, getDayIndex } from "./zonedTime";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Times are epoch milliseconds, and are shown in the election's time zone. */
 export interface Formatters {
   /** `14:05`, on any day. */
@@ -20,7 +22,7 @@ export interface Formatters {
   formatDate(time: number): string;
   /** `Today`, `Yesterday` or `Sunday 14 March`. */
   formatDay(time: number): string;
-  /** `2 d 3 h`, `5 h 48 min`, `46 min` or `30 s`. */
+  /** `2 d 3 h`, `5 h 48 min`, `46 min` or `30 s`, never split across lines. */
   formatDuration(durationMs: number): string;
 }
 
@@ -75,8 +77,8 @@ export function createFormatters({
     formatDuration: (durationMs) =>
       splitDuration(durationMs)
         .filter(({ unit, value }, index) => index === 0 || (value > 0 && unit !== "seconds"))
-        .map(({ unit, value }) => `${value} ${units[unit]}`)
-        .join(" "),
+        .map(({ unit, value }) => `${value}${NO_BREAK_SPACE}${units[unit]}`)
+        .join(NO_BREAK_SPACE),
   };
 }
 
