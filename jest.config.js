@@ -24,7 +24,10 @@ function createNativeProject(displayName, platform, testMatch) {
 
 function createAcceptanceProject(platform) {
   return {
-    ...createNativeProject(platform, platform, ["<rootDir>/tests/acceptance/**/*.test.tsx"]),
+    ...createNativeProject(platform, platform, [
+      "<rootDir>/tests/acceptance/*.test.tsx",
+      `<rootDir>/tests/acceptance/${platform}/*.test.tsx`,
+    ]),
     ...realServer,
     testEnvironment: "<rootDir>/tests/support/nativeEnvironment.js",
     setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.js"],

@@ -40,7 +40,11 @@ export default function ResetPasswordScreen(): ReactNode {
 
   const failure = result === "offline" || result === "tooManyAttempts" ? result : "serverError";
   return (
-    <Screen title={t("auth.reset.title")} gap={spacing.md}>
+    <Screen
+      title={t("auth.reset.title")}
+      gap={spacing.md}
+      footer={<Button label={t("auth.reset.send")} isLoading={isSubmitting} onPress={submit} />}
+    >
       {!isNarrow && (
         <View style={styles.illustration}>
           <Illustration scene="mail" />
@@ -69,8 +73,7 @@ export default function ResetPasswordScreen(): ReactNode {
           message={t(`auth.failures.${failure}.message`)}
         />
       )}
-      <Button label={t("auth.reset.send")} isLoading={isSubmitting} onPress={submit} />
-      <Text variant="caption" isMuted isCentered>
+      <Text variant="caption" isMuted>
         {t("auth.reset.noEmail")}
       </Text>
     </Screen>

@@ -1,4 +1,4 @@
-import { Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 import initSqlJs from "sql.js";
 import sqlWasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
@@ -78,6 +78,9 @@ export async function startPreviewSession(): Promise<PreviewSession> {
   if (!apiUrl)
     throw new Error("EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev");
   Dimensions.get("window").fontScale = window.previewFontScale ?? 1;
+  // react-native-web has only the variant without options.
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
   const phone = await createPersistentPhone(apiUrl);
   const services = phone.launch();
   const runtime = getAppRuntime({ ...services, views: createPreviewViews(phone) });

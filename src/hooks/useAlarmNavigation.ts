@@ -1,11 +1,15 @@
 import { router, useIsFocused, useSegments } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
+import { Keyboard } from "react-native";
 
 import { isRunning } from "@/lib/sos/rules";
 
 import { useAlarm } from "./useAlarm";
 
 export function openAlarmScreen(): void {
+  // The keyboard would cover Cancel and Call.
+  Keyboard.dismiss();
   router.navigate("/alarm");
 }
 
@@ -25,6 +29,9 @@ export function useAlarmScreenClosing(): void {
   const alarm = useAlarm();
   const isDue = useIsFocused() && !(alarm && isRunning(alarm));
   const isCancelled = alarm?.state === "cancelled";
+
+  // During the cancel bar, the back button neither cancels the alarm nor hides Cancel.
+  usePreventRemove(alarm?.state === "arming", () => {});
 
   useEffect(() => {
     if (!isDue) return;

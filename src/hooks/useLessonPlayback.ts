@@ -9,22 +9,20 @@ import type { Lesson } from "@/lib/training/types";
 import { getVideoSource, queueProgress, savePosition } from "@/lib/training/watching";
 import { useObserver } from "@/stores/session";
 
-export interface PlaybackControls {
+export interface Playback {
+  /** Null until the session token has been read. */
+  playerProps: LessonPlayerProps | null;
   status: PlaybackStatus | "failed";
   isReady: boolean;
+  /** Also true during a stall, after which the video continues by itself. */
+  isRunning: boolean;
   /** True from opening a partly watched lesson until the observer plays or seeks. */
   isResumed: boolean;
   isSaveFailed: boolean;
   positionSec: number;
   seekLimitSec: number;
-  play(): void;
-  pause(): void;
+  togglePlayback(): void;
   seekTo(positionSec: number): void;
-}
-
-interface Playback extends PlaybackControls {
-  /** Null until the session token has been read. */
-  playerProps: LessonPlayerProps | null;
 }
 
 function queueProgressOrLog(context: ObserverContext): void {
@@ -42,8 +40,9 @@ export function useLessonPlayback(lesson: Lesson): Playback {
   const [startPositionSec] = useState(getStartPositionSec(lesson));
   const [positionSec, setPositionSec] = useState(startPositionSec);
   const [player, setPlayer] = useState<LessonPlayback | null>(null);
-  const [status, setStatus] = useState<PlaybackControls["status"]>("buffering");
+  const [status, setStatus] = useState<Playback["status"]>("buffering");
   const [isSaveFailed, setIsSaveFailed] = useState(false);
+  const isRunning = status === "playing" || (status === "buffering" && player !== null);
   const seekLimitSec = getSeekLimitSec(lesson);
   const source = useQuery({
     queryKey: [observer.observerId, "training", "video", lesson.videoUrl],
@@ -105,12 +104,12 @@ export function useLessonPlayback(lesson: Lesson): Playback {
     playerProps: playerProps ?? null,
     status: source.isError ? "failed" : status,
     isReady: player !== null,
+    isRunning,
     isResumed: startPositionSec > 0 && positionSec === startPositionSec && status === "paused",
     isSaveFailed,
     positionSec,
     seekLimitSec,
-    play,
-    pause: () => player?.pause(),
+    togglePlayback: isRunning ? () => player?.pause() : play,
     seekTo,
   };
 }

@@ -74,6 +74,8 @@ export function useSosHold(): SosHold {
     accessibilityHint: t("sos.button.hint"),
     accessibilityActions: [{ name: "activate", label: t("sos.button.action") }],
     onAccessibilityAction: () => raiseAlarm(observer),
+    // VoiceOver's double tap calls only this; TalkBack's calls the `activate` action.
+    onAccessibilityTap: () => raiseAlarm(observer),
     pressRetentionOffset: RETENTION_OFFSET,
     onPressIn: () => setPhase("holding"),
     onPress: () => setPhase("released"),

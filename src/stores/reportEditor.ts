@@ -36,13 +36,17 @@ interface FieldState {
   errorCode: FieldErrorCode | undefined;
 }
 
+/** True for the errors that only a tap on Send reveals. */
+export function isMissingAnswer(errorCode: FieldErrorCode | undefined): boolean {
+  return errorCode === "required" || errorCode === "unsupported";
+}
+
 export function useFieldState(fieldId: string): FieldState {
   return useEditorState(({ answers, evaluation, hasTriedToSend }) => {
     const errorCode = evaluation.errors.get(fieldId);
-    const isMissing = errorCode === "required" || errorCode === "unsupported";
     return {
       answer: getAnswer(answers, fieldId),
-      errorCode: isMissing && !hasTriedToSend ? undefined : errorCode,
+      errorCode: isMissingAnswer(errorCode) && !hasTriedToSend ? undefined : errorCode,
     };
   });
 }

@@ -4,6 +4,8 @@ import { router } from "expo-router";
 import { type AppScenario, startApp } from "@tests/support/app";
 import { FIVE_QUESTION_QUIZ, LESSON_DURATION_SEC, publishLessons } from "@tests/support/lessons";
 
+import { openActiveAlarm, stopActiveAlarm } from "./support/sosActions";
+
 let app: AppScenario;
 
 const getPlayer = () => app.phone.app.player.getState();
@@ -80,7 +82,7 @@ test("a screen reader can move the position slider", async () => {
   await watchFor(12);
 
   const action = { nativeEvent: { actionName: "decrement" } };
-  await app.run(() => fireEvent(screen.getByRole("slider"), "accessibilityAction", action));
+  await app.run(() => fireEvent(screen.getByRole("adjustable"), "accessibilityAction", action));
 
   expect(getPlayer().positionSec).toBe(2);
 });
@@ -115,6 +117,50 @@ test("a position that cannot be stored is shown as not saved", async () => {
 
   expect(await screen.findByText("Not saved")).toBeOnTheScreen();
   expect(app.takeLoggedErrors()).toEqual([expect.stringContaining("Saving the position")]);
+});
+
+describe("full screen", () => {
+  async function openFullScreen() {
+    await openLesson();
+    await app.press("Full screen");
+  }
+
+  test("a playing video continues, without a new player", async () => {
+    await openLesson();
+    await watchFor(4);
+
+    await app.press("Full screen");
+    await app.advance(2000);
+
+    expect(getPlayer()).toMatchObject({ status: "playing", positionSec: 6 });
+  });
+
+  test("a tap on the picture pauses, and shows the controls again", async () => {
+    await openFullScreen();
+    await watchFor(2);
+    expect(screen.queryByRole("adjustable")).toBeNull();
+
+    await app.press("Pause");
+
+    expect(screen.getByRole("adjustable")).toBeOnTheScreen();
+  });
+
+  test("the end of the video returns to the lesson, with its quiz", async () => {
+    await openFullScreen();
+
+    await watchFor(LESSON_DURATION_SEC);
+
+    expect(getQuizButton()).toBeEnabled();
+  });
+
+  test("SOS stays in reach, and its alarm ends at Home", async () => {
+    await openFullScreen();
+    await openActiveAlarm(app);
+
+    await stopActiveAlarm(app);
+
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  });
 });
 
 describe("an alarm during a lesson", () => {

@@ -66,6 +66,16 @@ test("a lesson, from resumed to viewed", async ({ page, phone, server, capture }
   await capture("lesson-viewed");
 });
 
+test("a lesson in full screen", async ({ page, phone, server, capture }) => {
+  await openCourse({ server, phone }, 50);
+  await pressButton(page, t("training.actions.continueLesson"));
+  await pressButton(page, t("training.player.fullScreen"));
+  await capture("lesson-full-screen");
+
+  await pressButton(page, t("training.player.play"));
+  await capture("lesson-full-screen-playing");
+});
+
 test("a lesson on a bad connection", async ({ page, phone, server, capture }) => {
   await openCourse({ server, phone }, 0);
   await phone.set({ networkMode: "hanging" });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LessonActions } from "@/components/training/LessonActions";
@@ -16,6 +16,7 @@ export default function LessonScreen(): ReactNode {
   const { t } = useTranslation();
   const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const lesson = findCourseLesson(useCourse(), lessonId);
+  const [isFullScreen, setIsFullScreen] = useState(false);
   if (!lesson) return <UnavailableLesson reason="missing" />;
   if (lesson.state === "locked") return <UnavailableLesson reason="locked" />;
 
@@ -25,10 +26,16 @@ export default function LessonScreen(): ReactNode {
       subtitle={lesson.moduleTitle}
       footer={<LessonActions lesson={lesson} />}
       hasFooterDivider
+      isFullScreen={isFullScreen}
     >
-      <LessonVideo key={lesson.id} lesson={lesson} />
-      <LessonSteps lesson={lesson} />
-      {lesson.summary !== null && (
+      <LessonVideo
+        key={lesson.id}
+        lesson={lesson}
+        isFullScreen={isFullScreen}
+        onFullScreenChange={setIsFullScreen}
+      />
+      {!isFullScreen && <LessonSteps lesson={lesson} />}
+      {!isFullScreen && lesson.summary !== null && (
         <>
           <SectionLabel>{t("training.about")}</SectionLabel>
           <Text>{lesson.summary}</Text>

@@ -24,7 +24,7 @@ import { ContactButtons } from "./ContactButtons";
 import { SmsCard } from "./SmsCard";
 import { StopAlarmSheet } from "./StopAlarmSheet";
 
-/** The place of the camera picture, which `AlarmVideo` draws from the root. */
+/** Reserves the area of the camera preview, which `AlarmVideo` draws from the root. */
 function PreviewSlot({
   isInView,
   isFilming,
@@ -45,7 +45,12 @@ function PreviewSlot({
   );
 }
 
-export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
+interface ActiveAlarmViewProps {
+  alarm: Alarm;
+  canNavigate: boolean;
+}
+
+export function ActiveAlarmView({ alarm, canNavigate }: ActiveAlarmViewProps): ReactNode {
   const { t } = useTranslation();
   const observer = useObserver();
   const progress = useAlarmProgress(alarm);
@@ -83,7 +88,7 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
           <PreviewSlot isInView={!isScrolled} isFilming={progress.isRecordingVideo} />
         </View>
         {alarm.state === "offline_sms" && <SmsCard />}
-        <AlarmStatusList progress={progress} now={now} />
+        <AlarmStatusList progress={progress} now={now} canNavigate={canNavigate} />
         <View style={styles.notice}>
           <Icon name="information-circle-outline" color={colors.white} />
           <Text variant="caption" color={colors.white} style={styles.noticeText}>
@@ -98,14 +103,16 @@ export function ActiveAlarmView({ alarm }: { alarm: Alarm }): ReactNode {
           getSmsBody={() => getSmsBody(observer)}
         />
         <View style={styles.actions}>
-          <Button
-            variant="translucent"
-            size={buttonSize}
-            icon={isNarrow ? undefined : "chevron-down"}
-            label={t("sos.hide")}
-            accessibilityLabel={t("sos.hideLabel")}
-            onPress={goBack}
-          />
+          {canNavigate && (
+            <Button
+              variant="translucent"
+              size={buttonSize}
+              icon={isNarrow ? undefined : "chevron-down"}
+              label={t("sos.hide")}
+              accessibilityLabel={t("sos.hideLabel")}
+              onPress={goBack}
+            />
+          )}
           <Button
             variant={isDelivered ? "inverseDanger" : "translucent"}
             size={buttonSize}

@@ -15,9 +15,10 @@ import { listAlarmLines, listAlarmWarnings } from "./alarmLines";
 interface AlarmStatusListProps {
   progress: AlarmProgress;
   now: number;
+  canNavigate: boolean;
 }
 
-export function AlarmStatusList({ progress, now }: AlarmStatusListProps): ReactNode {
+export function AlarmStatusList({ progress, now, canNavigate }: AlarmStatusListProps): ReactNode {
   const { t } = useTranslation();
   const lines = listAlarmLines(progress, { t, formatters: useFormatters(), now });
 
@@ -31,7 +32,7 @@ export function AlarmStatusList({ progress, now }: AlarmStatusListProps): ReactN
           icon={icon}
           title={title}
           message={detail}
-          onPress={isAboutPermission ? () => router.push("/permissions") : undefined}
+          onPress={isAboutPermission && canNavigate ? () => router.push("/permissions") : undefined}
         />
       ))}
       <View style={styles.list}>

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   ReduceMotion,
@@ -13,7 +13,7 @@ import Animated, {
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { announceText, useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useServerTime } from "@/hooks/useServerTime";
 import { cancelAlarm } from "@/lib/sos/alarm";
@@ -70,7 +70,7 @@ export function ArmingView({ startedAt }: { startedAt: number }): ReactNode {
 
   function handleCancel(): void {
     cancelAlarm(observer);
-    AccessibilityInfo.announceForAccessibility(t("sos.arming.cancelled"));
+    announceText(t("sos.arming.cancelled"));
   }
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { announceText } from "@/hooks/useAnnouncement";
 import { stopAlarm } from "@/lib/sos/alarm";
 import type { Alarm } from "@/lib/sos/rules";
 import { useObserver } from "@/stores/session";
@@ -22,7 +22,7 @@ export function StopAlarmSheet({ alarm, isOpen, onClose }: StopAlarmSheetProps):
     onClose();
     observer.services.playHaptic("success");
     stopAlarm(observer);
-    AccessibilityInfo.announceForAccessibility(t("sos.stop.stopped"));
+    announceText(t("sos.stop.stopped"));
   }
 
   return (

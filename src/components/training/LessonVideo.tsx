@@ -1,22 +1,29 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
 import { useLessonPlayback } from "@/hooks/useLessonPlayback";
 import { usePlayerAccess } from "@/hooks/usePlayerAccess";
 import { formatStopwatch } from "@/lib/i18n/durations";
 import type { Lesson } from "@/lib/training/types";
 import { useIsOnline } from "@/stores/connectivity";
-import { useServices } from "@/stores/runtime";
-import { colors, radii, spacing } from "@/theme";
+import { colors, radii } from "@/theme";
 
 import { PlayerControls } from "./PlayerControls";
+import { PlayerFrame } from "./PlayerFrame";
 import { PlayerNotice } from "./PlayerNotice";
+import { PlayerPicture } from "./PlayerPicture";
 import { SaveFailedBanner } from "./SaveFailedBanner";
+
+interface LessonVideoProps {
+  lesson: Lesson;
+  isFullScreen: boolean;
+  onFullScreenChange(isFullScreen: boolean): void;
+}
 
 function PlaybackFailure({ onRetry }: { onRetry(): void }): ReactNode {
   const { t } = useTranslation();
@@ -38,39 +45,56 @@ function PlaybackFailure({ onRetry }: { onRetry(): void }): ReactNode {
   );
 }
 
-function Player({ lesson, onRetry }: { lesson: Lesson; onRetry(): void }): ReactNode {
+function Player({
+  lesson,
+  isFullScreen,
+  onFullScreenChange,
+  onRetry,
+}: LessonVideoProps & { onRetry(): void }): ReactNode {
   const { t } = useTranslation();
-  const { LessonPlayer } = useServices().views;
-  const { playerProps, ...playback } = useLessonPlayback(lesson);
-  if (playback.status === "failed") return <PlaybackFailure onRetry={onRetry} />;
+  const playback = useLessonPlayback(lesson);
+  const { status, isSaveFailed } = playback;
+  const hasStopped = status === "ended" || status === "failed";
+  const exitFullScreen = (): void => onFullScreenChange(false);
 
+  usePreventRemove(isFullScreen, exitFullScreen);
+  useEffect(() => {
+    // The quiz and every failure are shown only on the lesson's page.
+    if (hasStopped || isSaveFailed) onFullScreenChange(false);
+  }, [hasStopped, isSaveFailed, onFullScreenChange]);
+  useEffect(() => () => onFullScreenChange(false), [onFullScreenChange]);
+
+  if (status === "failed") return <PlaybackFailure onRetry={onRetry} />;
+
+  const areControlsHidden = isFullScreen && status === "playing";
   const time = formatStopwatch(playback.positionSec * 1000);
   return (
     <>
-      <View style={styles.card}>
-        <View style={styles.picture}>
-          {playerProps && <LessonPlayer {...playerProps} style={styles.video} />}
-          {playback.status === "buffering" && (
-            <View style={styles.overlay}>
-              <ActivityIndicator aria-hidden size="large" color={colors.white} />
-              <Text variant="label" color={colors.white}>
-                {t("training.player.buffering")}
-              </Text>
-            </View>
-          )}
-        </View>
-        <PlayerControls playback={playback} durationSec={lesson.durationSec} />
-      </View>
-      {playback.isResumed && (
+      <PlayerFrame
+        isFullScreen={isFullScreen}
+        onExitFullScreen={exitFullScreen}
+        picture={<PlayerPicture playback={playback} isAccessible={areControlsHidden} />}
+        controls={
+          !areControlsHidden && (
+            <PlayerControls
+              playback={playback}
+              durationSec={lesson.durationSec}
+              isFullScreen={isFullScreen}
+              onEnterFullScreen={() => onFullScreenChange(true)}
+            />
+          )
+        }
+      />
+      {!isFullScreen && playback.isResumed && (
         <Banner tone="info" icon="bookmark" title={t("training.player.resumed", { time })} />
       )}
-      {playback.isSaveFailed && <SaveFailedBanner />}
+      {!isFullScreen && isSaveFailed && <SaveFailedBanner />}
     </>
   );
 }
 
 /** Holds the player only while the screen is in front and no alarm needs the audio. */
-export function LessonVideo({ lesson }: { lesson: Lesson }): ReactNode {
+export function LessonVideo(props: LessonVideoProps): ReactNode {
   const { t } = useTranslation();
   const canMountPlayer = usePlayerAccess();
   const isFocused = useIsFocused();
@@ -85,22 +109,10 @@ export function LessonVideo({ lesson }: { lesson: Lesson }): ReactNode {
       />
     );
   }
-  if (!isFocused) return <View style={[styles.card, styles.picture]} />;
-  return (
-    <Player key={attemptCount} lesson={lesson} onRetry={() => setAttemptCount(attemptCount + 1)} />
-  );
+  if (!isFocused) return <View style={styles.placeholder} />;
+  return <Player key={attemptCount} {...props} onRetry={() => setAttemptCount(attemptCount + 1)} />;
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xxs, borderRadius: radii.xl, backgroundColor: colors.navy },
-  picture: { aspectRatio: 16 / 9, borderRadius: radii.lg, overflow: "hidden" },
-  video: { flex: 1 },
-  overlay: {
-    position: "absolute",
-    inset: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.xs,
-    backgroundColor: colors.scrim,
-  },
+  placeholder: { aspectRatio: 16 / 9, borderRadius: radii.xl, backgroundColor: colors.navy },
 });

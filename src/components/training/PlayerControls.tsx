@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { PlaybackControls } from "@/hooks/useLessonPlayback";
+import type { Playback } from "@/hooks/useLessonPlayback";
 import { formatStopwatch } from "@/lib/i18n/durations";
 import { colors, radii, sizes, spacing } from "@/theme";
 
@@ -53,18 +53,23 @@ function TimeLabel({ seconds }: { seconds: number }): ReactNode {
 }
 
 interface PlayerControlsProps {
-  playback: PlaybackControls;
+  playback: Playback;
   durationSec: number;
+  isFullScreen: boolean;
+  onEnterFullScreen(): void;
 }
 
-export function PlayerControls({ playback, durationSec }: PlayerControlsProps): ReactNode {
+export function PlayerControls({
+  playback,
+  durationSec,
+  isFullScreen,
+  onEnterFullScreen,
+}: PlayerControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { status, isReady, positionSec, seekLimitSec, seekTo } = playback;
-  // A video that stalls after it was ready continues by itself, so it can be paused.
-  const isRunning = status === "playing" || (status === "buffering" && isReady);
+  const { isReady, isRunning, positionSec, seekLimitSec, seekTo } = playback;
   return (
-    <View style={styles.controls}>
-      <View style={styles.timeline}>
+    <View style={[styles.controls, isFullScreen && styles.inlineControls]}>
+      <View style={[styles.timeline, isFullScreen && styles.inlineTimeline]}>
         <TimeLabel seconds={positionSec} />
         <SeekBar
           positionSec={positionSec}
@@ -86,7 +91,7 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps): 
           icon={isRunning ? "pause" : "play"}
           label={t(isRunning ? "training.player.pause" : "training.player.play")}
           isDisabled={!isReady}
-          onPress={isRunning ? playback.pause : playback.play}
+          onPress={playback.togglePlayback}
         />
         <ControlButton
           icon="play-forward"
@@ -94,6 +99,16 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps): 
           isDisabled={!isReady || positionSec >= seekLimitSec}
           onPress={() => seekTo(positionSec + SEEK_STEP_SEC)}
         />
+        {!isFullScreen && (
+          <View style={styles.fullScreenButton}>
+            <ControlButton
+              icon="expand"
+              label={t("training.player.fullScreen")}
+              isDisabled={!isReady}
+              onPress={onEnterFullScreen}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -102,11 +117,19 @@ export function PlayerControls({ playback, durationSec }: PlayerControlsProps): 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   timeline: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  inlineControls: {
+    flexDirection: "row-reverse",
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  inlineTimeline: { flex: 1 },
+  fullScreenButton: { position: "absolute", right: 0 },
   buttons: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.xl,
+    gap: spacing.xs,
   },
   button: {
     width: sizes.touchTarget,

@@ -18,20 +18,21 @@ interface SeekBarProps {
 
 export function SeekBar({ positionSec, limitSec, durationSec, onSeek }: SeekBarProps): ReactNode {
   const { t } = useTranslation();
-  const bounds = useRef({ left: 0, width: 1 });
+  const barRef = useRef<View>(null);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? positionSec;
   const getWidth = (seconds: number): `${number}%` =>
     `${Math.min(100, (100 * seconds) / durationSec)}%`;
 
-  function getTouchedSec({ nativeEvent }: GestureResponderEvent): number {
-    const fraction = (nativeEvent.pageX - bounds.current.left) / bounds.current.width;
+  function getTouchedSec({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): number {
+    if (!barRef.current) return positionSec;
+    const { x, y, width, height } = barRef.current.getBoundingClientRect();
+    // In full screen the bar is rotated, and runs down the page.
+    const fraction = width > height ? (pageX - x) / width : (pageY - y) / height;
     return Math.max(0, Math.min(fraction * durationSec, limitSec));
   }
 
   function startDrag(event: GestureResponderEvent): boolean {
-    // On Android `locationX` is reliable only while the finger is inside this view.
-    bounds.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
     setDraggedSec(getTouchedSec(event));
     // True keeps the scroll view from taking the gesture over.
     return true;
@@ -44,8 +45,10 @@ export function SeekBar({ positionSec, limitSec, durationSec, onSeek }: SeekBarP
 
   return (
     <View
+      ref={barRef}
       accessible
-      role="slider"
+      // `role="slider"` gives iOS no adjustable trait, so VoiceOver could not move it.
+      accessibilityRole="adjustable"
       aria-label={t("training.player.position")}
       aria-valuemin={0}
       aria-valuemax={durationSec}
@@ -55,9 +58,6 @@ export function SeekBar({ positionSec, limitSec, durationSec, onSeek }: SeekBarP
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onSeek(positionSec + (actionName === "increment" ? SEEK_STEP_SEC : -SEEK_STEP_SEC))
       }
-      onLayout={({ nativeEvent }) => {
-        bounds.current.width = nativeEvent.layout.width;
-      }}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}

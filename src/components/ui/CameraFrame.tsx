@@ -1,17 +1,15 @@
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, sizes, spacing } from "@/theme";
 
 import { Button } from "./Button";
+import { DarkScreen } from "./DarkScreen";
 import { IconButton } from "./IconButton";
 import { IllustratedState } from "./IllustratedState";
 import { PinnedTextArea } from "./PinnedTextArea";
 import { Screen } from "./Screen";
-import { ScreenHeader } from "./ScreenHeader";
 import { Text } from "./Text";
 
 interface CameraFrameProps {
@@ -23,7 +21,6 @@ interface CameraFrameProps {
   deniedMessage: string;
   /** Requests a missing permission, or opens the phone's settings for a blocked one. */
   onAllow(): void;
-  onBack?(): void;
   /** Returns the camera view, and any guide over it. It fills the viewfinder. */
   renderCamera(isTorchOn: boolean): ReactNode;
   /** Centred below the viewfinder, such as a shutter button. */
@@ -37,12 +34,10 @@ export function CameraFrame({
   permission,
   deniedMessage,
   onAllow,
-  onBack,
   renderCamera,
   control,
 }: CameraFrameProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   if (permission !== "granted") {
@@ -50,7 +45,7 @@ export function CameraFrame({
       permission === "blocked" ? "common.camera.openSettings" : "common.camera.allow",
     );
     return (
-      <Screen title={title} onBack={onBack} footer={<Button label={label} onPress={onAllow} />}>
+      <Screen title={title} footer={<Button label={label} onPress={onAllow} />}>
         <IllustratedState
           scene="camera"
           badge="warning"
@@ -62,9 +57,7 @@ export function CameraFrame({
   }
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
-      <ScreenHeader title={title} onBack={onBack} isDark />
+    <DarkScreen title={title}>
       <View style={styles.viewfinder}>{renderCamera(isTorchOn)}</View>
       <PinnedTextArea>
         <Text variant="label" weight="regular" color={colors.white} isCentered style={styles.hint}>
@@ -82,12 +75,11 @@ export function CameraFrame({
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-    </View>
+    </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, backgroundColor: colors.navy },
   viewfinder: { flex: 1, marginHorizontal: spacing.xs, borderRadius: radii.xl, overflow: "hidden" },
   hint: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   controls: {

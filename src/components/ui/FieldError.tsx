@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function FieldError({ message }: { message: string }): ReactNode {
-  useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={18} color={colors.danger} />

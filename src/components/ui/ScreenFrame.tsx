@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, gradients, spacing } from "@/theme";
 
 import { PinnedTextArea } from "./PinnedTextArea";
+import { ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
@@ -17,35 +18,59 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   hasFooterDivider?: boolean;
 }
 
+interface FrameProps extends ScreenFrameProps {
+  isScrolled: boolean;
+  isFullScreen?: boolean;
+  onKeyboardOverlapChange?(height: number): void;
+  children: ReactNode;
+}
+
 /** The background, safe areas, header and footer of `Screen` and `ListScreen`. */
 export function ScreenFrame({
   subheader,
   footer,
   hasFooterDivider,
   isScrolled,
+  isFullScreen,
+  onKeyboardOverlapChange,
   children,
   ...headerProps
-}: ScreenFrameProps & { isScrolled?: boolean; children: ReactNode }): ReactNode {
+}: FrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset of a tab.
   const paddingBottom = headerProps.isTab ? 0 : insets.bottom;
   return (
     <LinearGradient
       {...gradients.screen}
-      style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}
+      style={[styles.frame, !isFullScreen && { paddingTop: insets.top, paddingBottom }]}
     >
-      <ScreenHeader {...headerProps} />
-      {subheader ? (
-        <View style={styles.subheader}>
-          <PinnedTextArea>{subheader}</PinnedTextArea>
-        </View>
-      ) : null}
-      <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
+      {!isFullScreen && (
+        <>
+          <ScreenHeader {...headerProps} />
+          {subheader ? (
+            <View style={styles.subheader}>
+              <PinnedTextArea>{subheader}</PinnedTextArea>
+            </View>
+          ) : null}
+          <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
+        </>
+      )}
       {children}
-      {!hasFooterDivider && <LinearGradient {...gradients.scrollFade} style={styles.scrollFade} />}
-      {footer ? (
-        <View style={[styles.footer, hasFooterDivider && styles.divider]}>{footer}</View>
-      ) : null}
+      {!isFullScreen && (
+        <>
+          {!hasFooterDivider && (
+            <LinearGradient {...gradients.scrollFade} style={styles.scrollFade} />
+          )}
+          {footer ? (
+            <ScreenFooter
+              hasDivider={hasFooterDivider}
+              onKeyboardOverlapChange={onKeyboardOverlapChange}
+            >
+              {footer}
+            </ScreenFooter>
+          ) : null}
+        </>
+      )}
     </LinearGradient>
   );
 }
@@ -62,11 +87,4 @@ const styles = StyleSheet.create({
   visibleScrollEdge: { backgroundColor: colors.track },
   // As high as the content's bottom padding, so that it covers nothing at the end of the scroll.
   scrollFade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: "none" },
-  footer: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-  divider: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 });

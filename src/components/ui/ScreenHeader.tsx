@@ -17,7 +17,6 @@ export interface ScreenHeaderProps {
   /** A tab has a large title and no back button. */
   isTab?: boolean;
   hasBackButton?: boolean;
-  onBack?(): void;
   /** Replaces the small SOS button. */
   headerAction?: ReactNode;
 }
@@ -33,7 +32,6 @@ export function ScreenHeader({
   subtitle,
   isTab = false,
   hasBackButton = true,
-  onBack = goBack,
   headerAction,
   isDark = false,
 }: ScreenHeaderProps & { isDark?: boolean }): ReactNode {
@@ -51,7 +49,7 @@ export function ScreenHeader({
               icon="chevron-back"
               label={t("common.back")}
               variant={isDark ? "overlay" : "outlined"}
-              onPress={onBack}
+              onPress={goBack}
             />
           )}
           <View style={styles.titles}>
@@ -81,12 +79,8 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-  },
+  // Aligned to the top, so that SOS has one position whatever the title's height.
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   narrowTitle: { fontSize: 19, lineHeight: 22 },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
 });

@@ -1,17 +1,19 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "@/theme";
 
+import { ScreenHeader } from "./ScreenHeader";
 import { Text } from "./Text";
 import { Title } from "./Title";
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called by a swipe down, a tap outside and Android's back button. */
+  /** Called by a swipe down, a tap outside, Android's back button and a change of screen. */
   onClose(): void;
   title: string;
   message?: string;
@@ -26,9 +28,18 @@ function SheetHandle(): ReactNode {
   );
 }
 
-/** The native modal handles the back button and keeps a screen reader inside the sheet. */
+/**
+ * The native modal handles the back button and keeps a screen reader inside the sheet. It covers
+ * the screen's header, so it repeats the header's SOS button and alarm bar.
+ */
 export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    // The modal would cover the screen that opens next, such as the alarm's.
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
+
   return (
     <Modal
       aria-label={title}
@@ -41,27 +52,31 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
     >
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          topInset={insets.top + spacing.xl}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          style={styles.sheet}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
-              <View style={styles.text}>
-                <Title>{title}</Title>
-                {message ? <Text isMuted>{message}</Text> : null}
+        <View style={{ marginTop: insets.top }}>
+          <ScreenHeader hasBackButton={false} />
+        </View>
+        <View style={styles.sheetArea}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            onClose={onClose}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+                <View style={styles.text}>
+                  <Title>{title}</Title>
+                  {message ? <Text isMuted>{message}</Text> : null}
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -70,6 +85,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
 const styles = StyleSheet.create({
   root: { flex: 1 },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  sheetArea: { flex: 1, pointerEvents: "box-none" },
   sheet: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, fonts, radii, sizes, spacing, tones } from "@/theme";
 
 import { FieldError } from "./FieldError";
@@ -33,6 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

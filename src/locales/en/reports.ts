@@ -154,6 +154,8 @@ export const reports = {
     reviewHint: "Is it sharp, and can you read everything?",
     use: "Use photo",
     retake: "Retake",
+    leaveTitle: "Leave without this photo?",
+    leaveMessage: "It is not in your report yet. If you leave now, it is lost.",
     notSaved: "The photo was not saved. Free some space on the phone, then try again.",
     closed: "The report closed before this photo was taken.",
   },

@@ -42,6 +42,8 @@ export const training = {
     rewind: "Rewind {{seconds, number}} seconds",
     forward: "Forward {{seconds, number}} seconds",
     position: "Position in the video",
+    fullScreen: "Full screen",
+    exitFullScreen: "Leave full screen",
     buffering: "Loading the video",
     resumed: "Continues at {{time}}, where you stopped",
     failedTitle: "The video cannot play",

@@ -153,6 +153,8 @@ export const reports = {
     reviewHint: "¿Está nítida y se lee todo?",
     use: "Usar foto",
     retake: "Repetir",
+    leaveTitle: "¿Salir sin esta foto?",
+    leaveMessage: "Aún no está en tu informe. Si sales ahora, se pierde.",
     notSaved: "La foto no se guardó. Libera espacio en el teléfono y reintenta.",
     closed: "El informe cerró antes de tomar esta foto.",
   },

@@ -42,6 +42,8 @@ export const training = {
     rewind: "Retroceder {{seconds, number}} segundos",
     forward: "Avanzar {{seconds, number}} segundos",
     position: "Posición en el vídeo",
+    fullScreen: "Pantalla completa",
+    exitFullScreen: "Salir de pantalla completa",
     buffering: "Cargando el vídeo",
     resumed: "Continúa en {{time}}, donde lo dejaste",
     failedTitle: "No se puede reproducir",

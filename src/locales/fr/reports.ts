@@ -155,6 +155,8 @@ export const reports = {
     reviewHint: "Est-elle nette, et tout est-il lisible ?",
     use: "Garder",
     retake: "Reprendre",
+    leaveTitle: "Quitter sans cette photo ?",
+    leaveMessage: "Elle n’est pas encore dans votre rapport. En quittant, vous la perdez.",
     notSaved: "La photo n’a pas été enregistrée. Libérez de l’espace, puis réessayez.",
     closed: "Le rapport a fermé avant la prise de cette photo.",
   },

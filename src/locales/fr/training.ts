@@ -42,6 +42,8 @@ export const training = {
     rewind: "Reculer de {{seconds, number}} secondes",
     forward: "Avancer de {{seconds, number}} secondes",
     position: "Position dans la vidéo",
+    fullScreen: "Plein écran",
+    exitFullScreen: "Quitter le plein écran",
     buffering: "Chargement de la vidéo",
     resumed: "La vidéo reprend à {{time}}",
     failedTitle: "Lecture impossible",

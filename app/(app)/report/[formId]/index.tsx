@@ -2,9 +2,9 @@ import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ClosedDraft } from "@/components/reports/form/ClosedDraft";
-import { LeaveGuard } from "@/components/reports/form/LeaveGuard";
 import { MissedForm } from "@/components/reports/form/MissedForm";
 import { OpenForm } from "@/components/reports/form/OpenForm";
+import { UnsavedAnswersGuard } from "@/components/reports/form/UnsavedAnswersGuard";
 import { UpcomingForm } from "@/components/reports/form/UpcomingForm";
 import { useServerTime } from "@/hooks/useServerTime";
 import { getWindowPhase } from "@/lib/forms/windows";
@@ -23,7 +23,7 @@ export default function ReportFormScreen(): ReactNode {
   return (
     <>
       {phase === "open" ? <OpenForm /> : <ClosedDraft isInGracePeriod={phase === "grace"} />}
-      <LeaveGuard />
+      <UnsavedAnswersGuard />
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { DarkScreen } from "@/components/ui/DarkScreen";
+import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { PinnedTextArea } from "@/components/ui/PinnedTextArea";
-import { goBack, ScreenHeader } from "@/components/ui/ScreenHeader";
+import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { AddPhotoResult } from "@/lib/reports/editor";
@@ -26,7 +26,6 @@ interface PhotoReviewProps {
 
 export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const isFocused = useIsFocused();
   const editor = useReportEditor();
@@ -44,9 +43,7 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
   }, [status, isFocused]);
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
-      <ScreenHeader title={t("reports.camera.reviewTitle")} isDark />
+    <DarkScreen title={t("reports.camera.reviewTitle")}>
       <PhotoImage source={{ uri: photo.uri }} contentFit="contain" style={styles.photo} />
       <View style={styles.footer}>
         <PinnedTextArea>
@@ -83,12 +80,18 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
           />
         </View>
       </View>
-    </View>
+      <LeaveGuard
+        isActive={status === "idle" || status === "notSaved"}
+        title={t("reports.camera.leaveTitle")}
+        message={t("reports.camera.leaveMessage")}
+        confirmLabel={t("reports.leave.confirm")}
+        cancelLabel={t("reports.leave.cancel")}
+      />
+    </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, backgroundColor: colors.navy },
   photo: {
     flex: 1,
     marginHorizontal: spacing.xs,

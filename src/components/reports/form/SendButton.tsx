@@ -4,11 +4,13 @@ import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { announceText } from "@/hooks/useAnnouncement";
 import type { SumMismatch } from "@/lib/forms/sumChecks";
 import { useReportEditor } from "@/stores/reportEditor";
 import { useServices } from "@/stores/runtime";
 
 import { SumNotice } from "../SumNotice";
+import { getSpokenFieldError } from "./fieldErrors";
 
 interface SendButtonProps {
   label: string;
@@ -24,13 +26,20 @@ export function SendButton({ label, onShowField }: SendButtonProps): ReactNode {
   const [mismatches, setMismatches] = useState<SumMismatch[]>([]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  function showFieldError(fieldId: string): void {
+    const field = editor.definition.fields.find(({ id }) => id === fieldId);
+    const errorCode = editor.store.getState().evaluation.errors.get(fieldId);
+    if (field && errorCode) announceText(getSpokenFieldError(t, field, errorCode));
+    onShowField?.(fieldId);
+  }
+
   function sendReport(isSumAccepted: boolean): void {
     Keyboard.dismiss();
     const result = editor.submit({ isSumAccepted });
     playHaptic(result.status === "queued" ? "success" : "warning");
     setIsSheetOpen(result.status === "sumMismatch");
     if (result.status === "sumMismatch") setMismatches(result.mismatches);
-    if (result.status === "invalid") onShowField?.(result.firstFieldId);
+    if (result.status === "invalid") showFieldError(result.firstFieldId);
   }
 
   function showFirstMismatch(): void {

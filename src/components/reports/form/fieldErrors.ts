@@ -15,6 +15,11 @@ function describeRange(
   return t("reports.errors.invalid");
 }
 
+/** Returns the error with its question, for a screen reader. */
+export function getSpokenFieldError(t: TFunction, field: Field, code: FieldErrorCode): string {
+  return `${field.label}: ${describeFieldError(t, field, code)}`;
+}
+
 export function describeFieldError(t: TFunction, field: Field, code: FieldErrorCode): string {
   switch (code) {
     case "required":
