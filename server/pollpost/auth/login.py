@@ -25,10 +25,16 @@ async def find_observer_by_login(session: AsyncSession, login: str) -> Observer 
     )
 
 
+def build_throttle_subject(login: str, observer: Observer | None) -> str:
+    """Includes the password hash, so that attempts at a forgotten password end with its reset."""
+    return f"{login} {observer.password_hash}" if observer else login
+
+
 async def sign_in(resources: Resources, request: LoginRequest, ip_address: str) -> LoginResponse:
     async with resources.create_session.begin() as session:
-        is_allowed = await LOGIN_THROTTLE.record_attempt(session, request.login, ip_address)
         observer = await find_observer_by_login(session, request.login)
+        subject = build_throttle_subject(request.login, observer)
+        is_allowed = await LOGIN_THROTTLE.record_attempt(session, subject, ip_address)
     if not is_allowed:
         raise TooManyAttemptsError(
             f"More than {LOGIN_THROTTLE.max_attempt_count} sign-in attempts "
@@ -46,7 +52,7 @@ async def sign_in(resources: Resources, request: LoginRequest, ip_address: str) 
 
     async with resources.create_session.begin() as session:
         if await _record_sign_in(session, observer, upgraded_hash or observer.password_hash):
-            await LOGIN_THROTTLE.clear_attempts(session, request.login, ip_address)
+            await LOGIN_THROTTLE.clear_attempts(session, subject, ip_address)
             token = start_session(session, resources.settings, observer.id)
             return LoginResponse(
                 token=token,

@@ -14,18 +14,20 @@ from pollpost.clock import get_current_time
 
 @dataclass(frozen=True)
 class Throttle:
+    """A `subject` holds the login, and is compared without case."""
+
     name: str
     max_attempt_count: int
     window: timedelta
 
-    async def record_attempt(self, session: AsyncSession, login: str, ip_address: str) -> bool:
+    async def record_attempt(self, session: AsyncSession, subject: str, ip_address: str) -> bool:
         """Count an attempt and return whether it is within the limit. The caller commits."""
         now = get_current_time()
         is_expired = ThrottleCounter.expires_at <= now
         result = await session.execute(
             insert(ThrottleCounter)
             .values(
-                key_hash=self._hash_key(login, ip_address),
+                key_hash=self._hash_key(subject, ip_address),
                 attempt_count=1,
                 expires_at=now + self.window,
             )
@@ -42,10 +44,10 @@ class Throttle:
         )
         return result.scalar_one() <= self.max_attempt_count
 
-    async def clear_attempts(self, session: AsyncSession, login: str, ip_address: str) -> None:
-        key_hash = self._hash_key(login, ip_address)
+    async def clear_attempts(self, session: AsyncSession, subject: str, ip_address: str) -> None:
+        key_hash = self._hash_key(subject, ip_address)
         await session.execute(delete(ThrottleCounter).where(ThrottleCounter.key_hash == key_hash))
 
-    def _hash_key(self, login: str, ip_address: str) -> str:
+    def _hash_key(self, subject: str, ip_address: str) -> str:
         # Hashed, because people sometimes type their password into the login field.
-        return hash_secret(f"{self.name} {ip_address} {login.upper().casefold()}")
+        return hash_secret(f"{self.name} {ip_address} {subject.upper().casefold()}")

@@ -5,8 +5,9 @@ import httpx
 import pytest
 
 from pollpost.auth import passwords
-from pollpost.auth.login import LOGIN_THROTTLE
+from pollpost.auth.login import LOGIN_THROTTLE, build_throttle_subject, find_observer_by_login
 from pollpost.clock import get_current_time
+from pollpost.roster.accounts import reset_password
 from pollpost.roster.models import Observer, ObserverStatus
 from tests.factories import PASSWORD, create_observer
 
@@ -22,8 +23,9 @@ def get_error(response):
 
 
 async def record_attempts(session, login, attempt_count=LOGIN_THROTTLE.max_attempt_count):
+    subject = build_throttle_subject(login, await find_observer_by_login(session, login))
     for _ in range(attempt_count):
-        await LOGIN_THROTTLE.record_attempt(session, login, CLIENT_ADDRESS)
+        await LOGIN_THROTTLE.record_attempt(session, subject, CLIENT_ADDRESS)
     await session.commit()
 
 
@@ -136,3 +138,14 @@ async def test_sign_in_clears_the_attempt_count(client, observer, session):
     await post_login(client, observer.observer_code)
 
     assert (await post_login(client, observer.observer_code)).status_code == 200
+
+
+async def test_new_password_works_at_once_after_too_many_attempts(
+    client, resources, observer, session
+):
+    await record_attempts(session, observer.observer_code)
+
+    credentials = await reset_password(resources, observer.observer_code)
+
+    response = await post_login(client, observer.observer_code, credentials.password)
+    assert response.status_code == 200
