@@ -60,6 +60,9 @@ async def resolve_alarm(
     session: DatabaseSession,
     resolution: AlarmResolution | None = None,
 ) -> AlarmStatus:
-    """Remove the alarm from the open list, and end capture on the phone."""
+    """Remove the alarm from the open list, and end capture on the phone.
+
+    A resolved alarm cannot take another note: 409 `conflict`.
+    """
     note = resolution.note if resolution else None
     return await staff_service.resolve_alarm(resources, session, staff.name, alarm_id, note)

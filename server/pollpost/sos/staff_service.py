@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Text, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.clock import get_current_time
-from pollpost.errors import InvalidInputError, NotFoundError
+from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
 from pollpost.events.audience import Audience
 from pollpost.events.publishing import commit_and_publish, publish_alarm_change
 from pollpost.events.schemas import SosResolvedEvent
@@ -74,6 +74,10 @@ async def resolve_alarm(
         audience = Audience(observer_codes=[observer.observer_code])
         await commit_and_publish(resources, session, SosResolvedEvent(alarm_id=alarm_id), audience)
         publish_alarm_change(resources, alarm_id)
+    elif note and note != alarm.closing_note:
+        raise ConflictError(
+            f"{alarm.closed_by} has already resolved alarm {alarm_id}, so this note was not stored"
+        )
     return AlarmStatus(
         id=alarm_id,
         state=AlarmState.RESOLVED,

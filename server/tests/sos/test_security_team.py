@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
 import time_machine
 
 from pollpost.auth.models import StaffRole
@@ -83,6 +84,17 @@ async def test_first_resolution_is_kept(client, resources, security_headers, ala
 
     alarm = (await get_evidence(client, security_headers, alarm_id))["alarm"]
     assert (alarm["closedBy"], alarm["closingNote"]) == ("Marta", "Safe at the station")
+
+
+@pytest.mark.parametrize(("note", "expected_status"), [("Safe", 200), ("Injured", 409)])
+async def test_repeated_resolution_is_refused_only_if_its_note_would_be_lost(
+    client, security_headers, alarm_id, note, expected_status
+):
+    await resolve_alarm(client, security_headers, alarm_id, note="Safe")
+
+    response = await resolve_alarm(client, security_headers, alarm_id, note=note)
+
+    assert response.status_code == expected_status
 
 
 async def test_resolving_a_stopped_alarm_keeps_the_observer_as_resolver(
