@@ -35,4 +35,5 @@ def format_coordinates(point: StoredPoint) -> str:
 
 def format_point_quality(point: StoredPoint) -> str:
     accuracy = "" if point.accuracy_m is None else f"±{point.accuracy_m:.0f} m, "
-    return accuracy + format_age(point.captured_at)
+    # A phone whose clock is fast would otherwise keep an old point at "0 s ago".
+    return accuracy + format_age(min(point.captured_at, point.received_at))

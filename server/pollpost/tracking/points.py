@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
@@ -9,6 +9,9 @@ from sqlalchemy.orm import aliased
 from pollpost.clock import get_current_time
 from pollpost.tracking.models import LocationPoint, PointReason
 from pollpost.tracking.schemas import Point
+
+# No point is newer than its arrival, whatever a phone's wrong clock says.
+POINT_TIME = func.least(LocationPoint.captured_at, LocationPoint.received_at)
 
 _INSERT_POINT = insert(LocationPoint).on_conflict_do_nothing()
 
@@ -35,5 +38,9 @@ async def insert_points(
 
 def build_latest_point_alias(condition: ColumnElement[bool]) -> type[LocationPoint]:
     """For a lateral join to the most recently captured point that meets `condition`."""
-    statement = select(LocationPoint).where(condition).order_by(LocationPoint.captured_at.desc())
+    statement = (
+        select(LocationPoint)
+        .where(condition)
+        .order_by(POINT_TIME.desc(), LocationPoint.captured_at.desc())
+    )
     return aliased(LocationPoint, statement.limit(1).lateral())

@@ -134,3 +134,10 @@ def test_snapshot_after_an_outage_makes_the_view_live(view, alarm):
     view.apply_event(SnapshotEvent(alarms=[alarm], incidents=[]))
 
     assert "NOT LIVE" not in render_text(view)
+
+
+def test_age_of_a_point_from_a_fast_clock_counts_from_its_arrival(view, alarm):
+    alarm.last_point.captured_at += timedelta(hours=3)
+
+    with time_machine.travel(alarm.last_point.received_at + timedelta(minutes=10)):
+        assert " m, 10 min ago" in render_text(view)

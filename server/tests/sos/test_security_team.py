@@ -40,6 +40,19 @@ async def test_last_point_is_the_latest_captured_not_the_latest_received(
     assert alarm["lastPoint"]["id"] == latest_point["id"]
 
 
+async def test_point_from_a_fast_clock_does_not_hide_later_points(
+    client, observer_headers, security_headers, alarm_id
+):
+    future_point = build_point(capturedAt=format_time(hours=3))
+    await post_alarm_points(client, observer_headers, alarm_id, future_point)
+    latest_point = build_point()
+    await post_alarm_points(client, observer_headers, alarm_id, latest_point)
+
+    [alarm] = await list_open_alarms(client, security_headers)
+
+    assert alarm["lastPoint"]["id"] == latest_point["id"]
+
+
 async def test_time_since_contact_counts_from_the_last_upload(
     client, observer_headers, security_headers, alarm_id
 ):
