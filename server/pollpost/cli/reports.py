@@ -21,6 +21,9 @@ from pollpost.resources import Resources
 
 app = typer.Typer()
 
+# Fits the longest formKey, which Rich would shorten to suit a narrow terminal.
+FORM_TABLE_WIDTH = 150
+
 FormKey = Annotated[str, typer.Argument(help="The form's formKey.")]
 
 
@@ -57,7 +60,7 @@ def list_forms() -> None:
                 str(form.report_count),
                 "yes" if form.is_withdrawn else "no",
             )
-        Console().print(table)
+        Console(width=FORM_TABLE_WIDTH).print(table)
 
     run_command(print_forms)
 

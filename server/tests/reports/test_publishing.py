@@ -3,7 +3,7 @@ import json
 import pytest
 
 from tests.events.support import connect_phone, receive_frame
-from tests.reports.factories import NOTES_FIELD, VOTERS_FIELD, build_form
+from tests.reports.factories import NOTES_FIELD, VOTERS_FIELD, build_form, publish_form
 
 FLAG_FIELD = {"id": "flag", "label": "Flag", "kind": "bool"}
 LATER_TIME = "2090-01-01T00:00:00Z"
@@ -159,6 +159,12 @@ async def test_list_forms_counts_reports(form, post_report, run_cli):
     result = await run_cli("list-forms")
 
     assert result.stdout.splitlines()[1].split()[-2:] == ["1", "no"]
+
+
+async def test_list_forms_prints_a_long_key_whole(resources, run_cli):
+    await publish_form(resources, formKey="k" * 64)
+
+    assert "k" * 64 in (await run_cli("list-forms")).stdout
 
 
 @pytest.mark.parametrize(
