@@ -22,6 +22,7 @@ logger = logging.getLogger(__name__)
 
 CHUNK_SIZE = 256 * 1024
 SIGNATURE_SIZE = 512
+OWNER_ONLY_MODE = 0o700
 ABANDONED_FILE_AGE = timedelta(days=1)
 
 
@@ -67,6 +68,7 @@ class MediaStorage:
         """
         temporary_path = self._incoming_directory / uuid4().hex
         try:
+            await aiofiles.os.makedirs(self._directory, OWNER_ONLY_MODE, exist_ok=True)
             await aiofiles.os.makedirs(self._incoming_directory, exist_ok=True)
             signature, sha256, size_bytes = await _write_file(temporary_path, chunks)
             file_type = filetype.guess(signature)

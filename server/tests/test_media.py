@@ -34,6 +34,12 @@ async def test_signature_may_span_chunks(storage):
     assert storage.get_path(media.key).read_bytes() == JPEG_BYTES
 
 
+async def test_new_media_directory_is_private(tmp_path):
+    await store_jpeg(MediaStorage(tmp_path / "media"), generate_chunks(JPEG_BYTES))
+
+    assert (tmp_path / "media").stat().st_mode & 0o077 == 0
+
+
 async def test_interrupted_stream_leaves_no_file(storage, tmp_path):
     with pytest.raises(EOFError):
         await store_jpeg(storage, generate_chunks(JPEG_BYTES, error=EOFError()))
