@@ -17,7 +17,7 @@ from pollpost.roster.phones import normalize_phone
 DateOrder = Literal["day-first", "month-first"]
 
 DATE_FORMATS: dict[DateOrder, str] = {"day-first": "%d-%m-%Y", "month-first": "%m-%d-%Y"}
-YEAR_FIRST_FORMAT = "%Y-%m-%d"
+UNAMBIGUOUS_DATE_FORMATS = ("%Y-%m-%d", "%d %B %Y", "%d %b %Y", "%d-%b-%Y", "%B %d %Y", "%b %d %Y")
 TIME_FORMATS = ("%H:%M", "%H:%M:%S", "%I:%M %p", "%I:%M:%S %p")
 
 _INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b\u2060\ufeff]")
@@ -72,7 +72,7 @@ def _parse_datetime(text: str, date_order: DateOrder | None) -> datetime:
     date_formats = [DATE_FORMATS[date_order]] if date_order else DATE_FORMATS.values()
     dashed_text = re.sub("[./]", "-", text.replace(",", " "))
     candidates: set[datetime] = set()
-    for date_format in (YEAR_FIRST_FORMAT, *date_formats):
+    for date_format in (*UNAMBIGUOUS_DATE_FORMATS, *date_formats):
         for time_format in TIME_FORMATS:
             with suppress(ValueError):
                 pattern = f"{date_format} {time_format}"

@@ -46,6 +46,8 @@ def test_invalid_coordinate_is_refused(text):
         "2027/05/16 18:30",
         "16.05.2027 18:30",
         "5/16/2027 6:30 PM",
+        "16 May 2027 18:30",
+        "May 16, 2027 6:30 PM",
     ],
 )
 def test_unambiguous_time_is_accepted(text):
