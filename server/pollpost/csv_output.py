@@ -3,9 +3,10 @@
 import asyncio
 import csv
 import io
-from collections.abc import AsyncIterable, Iterable, Sequence
+from collections.abc import AsyncIterable, Callable, Iterable, Sequence
 from datetime import datetime
 from pathlib import Path
+from typing import Any
 
 import aiofiles
 import aiofiles.os
@@ -17,15 +18,23 @@ BYTE_ORDER_MARK = "\ufeff"
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
-def _format_cell(value: object) -> object:
-    if isinstance(value, str):
-        is_formula = value.lstrip().startswith(_FORMULA_PREFIXES)
-        return f"'{value}" if is_formula else value
-    if isinstance(value, bool):
-        return "yes" if value else "no"
-    if isinstance(value, datetime):
-        return value.isoformat(timespec="seconds")
-    return value
+def _format_text(text: str) -> str:
+    return f"'{text}" if text.lstrip().startswith(_FORMULA_PREFIXES) else text
+
+
+# By exact type, so that the many numbers of an export cost no call. No other type is changed.
+_FORMATTERS: dict[type, Callable[[Any], str]] = {
+    str: _format_text,
+    bool: lambda value: "yes" if value else "no",
+    datetime: lambda value: value.isoformat(timespec="seconds"),
+    list: lambda items: _format_text(" | ".join(items)),
+}
+
+
+def _format_row(row: Sequence[object]) -> list[object]:
+    return [
+        format_cell(cell) if (format_cell := _FORMATTERS.get(type(cell))) else cell for cell in row
+    ]
 
 
 def format_csv_rows(rows: Iterable[Sequence[object]]) -> str:
@@ -33,7 +42,7 @@ def format_csv_rows(rows: Iterable[Sequence[object]]) -> str:
     output = io.StringIO()
     # Text is always quoted, so that a spreadsheet that splits on `;` starts no cell inside it.
     writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writerows(map(_format_cell, row) for row in rows)
+    writer.writerows(map(_format_row, rows))
     return output.getvalue()
 
 

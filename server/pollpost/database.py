@@ -6,6 +6,7 @@ from functools import partial
 from typing import Any, ClassVar
 
 import asyncpg
+from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -48,6 +49,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         # asyncpg parses the URL itself, so libpq parameters such as `sslmode` apply.
         async_creator=partial(asyncpg.connect, settings.database_url, timeout=CONNECT_TIMEOUT_SEC),
         isolation_level="AUTOCOMMIT",
+        json_serializer=lambda value: to_json(value).decode(),
+        json_deserializer=from_json,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,

@@ -1,7 +1,7 @@
 """The declarative content of a form, and the rules that make it publishable."""
 
 from enum import StrEnum
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import Annotated, Any, Literal, Self
 
 from pydantic import (
@@ -112,6 +112,10 @@ class FormDefinition(StaffInputModel):
 
     fields: list[FormField] = Field(min_length=1, max_length=MAX_FIELD_COUNT)
     sum_checks: list[SumCheck] = Field(default=[], max_length=100)
+
+    @cached_property
+    def photo_field_ids(self) -> list[str]:
+        return [field.id for field in self.fields if field.kind is FieldKind.PHOTO]
 
     @model_validator(mode="after")
     def validate_references(self) -> Self:

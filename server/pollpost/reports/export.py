@@ -4,23 +4,22 @@ from collections.abc import AsyncIterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, select, tuple_
+from sqlalchemy import Row, Select, and_, exists, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pollpost.csv_output import format_csv_header, format_csv_rows
-from pollpost.reports.definition import FieldKind, FormDefinition, parse_definition
+from pollpost.prefetch import prefetch_batches
+from pollpost.reports.definition import FormDefinition, parse_definition
 from pollpost.reports.models import Report, ReportFormVersion, ReportPhoto
 from pollpost.reports.validation import find_failed_sum_checks
 from pollpost.resources import Resources
 from pollpost.roster.listing import (
     BATCH_SIZE,
     CONTACT_COLUMNS,
-    STATION_ORDER,
+    list_ids_in_station_order,
     read_observer_batches,
 )
 from pollpost.roster.models import Observer, ObserverStatus, Station
-
-LIST_SEPARATOR = " | "
 
 _REPORT_COLUMNS = (
     Report.id.label("report_id"),
@@ -69,7 +68,8 @@ async def export_reports(resources: Resources, form_id: UUID) -> AsyncIterator[s
         # A version published during the export has no columns in the header.
         .where(Report.form_id == form_id, Report.form_version <= max(definitions))
     )
-    async for rows in _read_batches(resources, statement, [Report.received_at, Report.id]):
+    batches = _read_batches(resources, statement, [Report.received_at, Report.id])
+    async for rows in prefetch_batches(batches):
         yield format_csv_rows(
             _build_report_row(row, definitions[row.form_version], field_ids) for row in rows
         )
@@ -80,16 +80,11 @@ async def export_missing_observers(resources: Resources, form_id: UUID) -> Async
     yield format_csv_header([column.name for column in CONTACT_COLUMNS])
 
     has_report = exists().where(Report.observer_id == Observer.id, Report.form_id == form_id)
-    statement = (
-        select(*CONTACT_COLUMNS)
-        .join_from(Observer, Station)
-        .where(Observer.status == ObserverStatus.ACTIVE, ~has_report)
-    )
+    is_missing = and_(Observer.status == ObserverStatus.ACTIVE, ~has_report)
     async with resources.create_session() as session:
-        result = await session.scalars(
-            statement.with_only_columns(Observer.id).order_by(*STATION_ORDER)
-        )
-    async for rows in read_observer_batches(resources, statement, result.all()):
+        observer_ids = await list_ids_in_station_order(session, is_missing)
+    statement = select(*CONTACT_COLUMNS).join_from(Observer, Station).where(is_missing)
+    async for rows in read_observer_batches(resources, statement, observer_ids):
         yield format_csv_rows(rows)
 
 
@@ -135,14 +130,10 @@ def _build_report_row(
     row: Row[*tuple[Any, ...]], definition: FormDefinition, field_ids: list[str]
 ) -> list[object]:
     answers = row.answers
-    photo_fields = [field for field in definition.fields if field.kind is FieldKind.PHOTO]
     failed_checks = find_failed_sum_checks(definition, answers)
     return [
         *row[: len(_REPORT_COLUMNS)],
-        sum(len(answers.get(field.id, [])) for field in photo_fields),
-        LIST_SEPARATOR.join(check.message for check in failed_checks),
-        *(
-            LIST_SEPARATOR.join(answer) if isinstance(answer, list) else answer
-            for answer in map(answers.get, field_ids)
-        ),
+        sum(len(answers.get(field_id, [])) for field_id in definition.photo_field_ids),
+        [check.message for check in failed_checks],
+        *map(answers.get, field_ids),
     ]

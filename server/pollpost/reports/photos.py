@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pollpost.clock import get_current_time
 from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
-from pollpost.reports.definition import FieldKind, parse_definition
+from pollpost.reports.definition import parse_definition
 from pollpost.reports.models import Report, ReportFormVersion, ReportPhoto
 from pollpost.reports.schemas import PhotoReceipt, PhotoUpload
 from pollpost.resources import Resources
@@ -65,10 +65,7 @@ async def _require_listed_photo(
     report = result.first()
     if report is None:
         raise NotFoundError(f"The observer has no report with id {report_id}")
-    is_photo_field = any(
-        field.id == upload.field_id and field.kind is FieldKind.PHOTO
-        for field in parse_definition(report.definition).fields
-    )
+    is_photo_field = upload.field_id in parse_definition(report.definition).photo_field_ids
     if not is_photo_field or upload.id not in map(UUID, report.answers.get(upload.field_id, [])):
         raise InvalidInputError(
             f"The report's field {upload.field_id!r} does not list photo {upload.id}",

@@ -4,12 +4,14 @@ from collections.abc import AsyncIterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, case, select
+from sqlalchemy import ColumnElement, Row, Select, case, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from pollpost.csv_output import format_csv_header, format_csv_rows
-from pollpost.events.audience import Audience, select_observer_ids, validate_audience
+from pollpost.events.audience import Audience, build_observer_filter, validate_audience
+from pollpost.prefetch import prefetch_batches
 from pollpost.resources import Resources
 from pollpost.roster.models import Observer, Station
 from pollpost.roster.partners import NO_PARTNER
@@ -31,8 +33,15 @@ CONTACT_COLUMNS = (
 
 async def list_observer_ids(session: AsyncSession, audience: Audience) -> Sequence[UUID]:
     await validate_audience(session, audience)
-    statement = select_observer_ids(audience).join(Station).order_by(*STATION_ORDER)
-    return (await session.scalars(statement)).all()
+    return await list_ids_in_station_order(session, build_observer_filter(audience))
+
+
+async def list_ids_in_station_order(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> Sequence[UUID]:
+    # One array: building 40,000 rows would stall the event loop.
+    ids = func.array_agg(aggregate_order_by(Observer.id, *STATION_ORDER))
+    return await session.scalar(select(ids).join_from(Observer, Station).where(condition)) or []
 
 
 async def export_roster(resources: Resources, observer_ids: Sequence[UUID]) -> AsyncIterator[str]:
@@ -56,12 +65,17 @@ async def export_roster(resources: Resources, observer_ids: Sequence[UUID]) -> A
         yield format_csv_rows(rows)
 
 
-async def read_observer_batches(
+def read_observer_batches(
     resources: Resources, statement: Select[*tuple[Any, ...]], observer_ids: Sequence[UUID]
 ) -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
     """`statement` joins observers and stations. No connection is held between batches."""
-    for start in range(0, len(observer_ids), BATCH_SIZE):
-        is_in_batch = match_any(Observer.id, observer_ids[start : start + BATCH_SIZE])
-        async with resources.autocommit_engine.connect() as connection:
-            result = await connection.execute(statement.where(is_in_batch).order_by(*STATION_ORDER))
-        yield result.all()
+
+    async def read_batches() -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
+        for start in range(0, len(observer_ids), BATCH_SIZE):
+            is_in_batch = match_any(Observer.id, observer_ids[start : start + BATCH_SIZE])
+            page = statement.where(is_in_batch).order_by(*STATION_ORDER)
+            async with resources.autocommit_engine.connect() as connection:
+                result = await connection.execute(page)
+            yield result.all()
+
+    return prefetch_batches(read_batches())
