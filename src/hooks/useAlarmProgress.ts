@@ -20,6 +20,7 @@ export interface AlarmProgress {
   audioStatus: AudioCaptureStatus;
   isCameraOff: boolean;
   isRecordingVideo: boolean;
+  isVideoOutOfSpace: boolean;
   clips: ReturnType<typeof countUnsentClips>;
 }
 
@@ -36,6 +37,7 @@ export function useAlarmProgress(alarm: Alarm): AlarmProgress {
     audioStatus: useStore(audio.store, ({ status }) => status),
     isCameraOff: access !== null && access.camera !== "granted",
     isRecordingVideo: useStore(video.store, ({ isRecording }) => isRecording),
+    isVideoOutOfSpace: useStore(video.store, ({ isOutOfSpace }) => isOutOfSpace),
     clips: useLocalQuery({
       key: ["alarm-clips", alarm.id],
       topics: ["outbox"],

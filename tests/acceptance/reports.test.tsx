@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import { startApp } from "@tests/support/app";
-import { TURNOUT_FIELDS } from "@tests/support/formFixtures";
 import {
   createErrorResponse,
   listServerReports,
@@ -11,7 +10,7 @@ import {
 } from "@tests/support/reports";
 import { getInstantAt } from "@tests/support/scenario";
 
-const VOTED_LABEL = TURNOUT_FIELDS[0].label;
+import { VOTED_LABEL } from "./support/openScreens";
 
 async function openHome({ time = "11:10", form = {} } = {}) {
   const app = await startApp({ time });
@@ -163,7 +162,7 @@ describe("faults", () => {
 
     await app.navigate("/reports");
 
-    expect(await screen.findByText("Received 11:10 · 1 of 3 photos sent")).toBeOnTheScreen();
+    expect(await screen.findByText("Received at 11:10 · 1 of 3 photos sent")).toBeOnTheScreen();
   });
 
   test("a refused report says why, and Retry sends it", async () => {

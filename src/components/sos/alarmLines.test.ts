@@ -19,6 +19,7 @@ function createProgress(changes = {}, alarmChanges = {}): AlarmProgress {
     audioStatus: "recording",
     isCameraOff: false,
     isRecordingVideo: true,
+    isVideoOutOfSpace: false,
     clips: { waitingCount: 0, failedCount: 0 },
     ...changes,
   };
@@ -57,6 +58,11 @@ test("the queue counts sent and waiting recordings", () => {
   expect(getLines(progress)[3].title).toBe("5 recordings sent, 1 waiting");
 });
 
+test("the queue promises no upload while no recording waits", () => {
+  const progress = createProgress({}, { sentClipCount: 5 });
+  expect(getLines(progress)[3]).toEqual({ icon: "cloud-upload", title: "5 recordings sent" });
+});
+
 test.each([
   [{}, []],
   [{ isLocationOff: true }, ["Location off – tell the team where you are"]],
@@ -66,6 +72,11 @@ test.each([
   [{ audioStatus: "foregroundOnly" }, ["Sound stops if you lock the phone"]],
   [{ audioStatus: "interrupted" }, ["Sound is not being recorded"]],
   [{ audioStatus: "storageFull" }, ["Phone storage is full – recording is off"]],
+  [{ isVideoOutOfSpace: true }, ["Storage is nearly full – video is paused"]],
+  [
+    { isVideoOutOfSpace: true, audioStatus: "storageFull" },
+    ["Phone storage is full – recording is off"],
+  ],
 ])("the warnings for %j are %j", (changes, expectedTitles) => {
   expect(getTitles(listAlarmWarnings(createProgress(changes), t))).toEqual(expectedTitles);
 });

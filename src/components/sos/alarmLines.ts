@@ -31,7 +31,7 @@ function describeDelivery({ alarm }: AlarmProgress, { t, formatters }: Wording):
     return { icon: "time", title: t("sos.delivery.sending"), detail };
   }
   const detail = t("sos.delivery.receivedAt", {
-    time: formatters.formatTime(alarm.acknowledgedAt),
+    moment: formatters.formatMoment(alarm.acknowledgedAt),
   });
   return { icon: "checkmark-circle", title: t("sos.delivery.received"), detail };
 }
@@ -97,12 +97,13 @@ function describeUploads(progress: AlarmProgress, wording: Wording): AlarmLine |
   const { waitingCount, failedCount } = progress.clips;
   const hasClips = sentClipCount + waitingCount + failedCount > 0;
   if (!hasClips && describeRecording(progress, wording) === null) return null;
-  return {
+  const line = {
     icon: "cloud-upload",
     title: formatClipCounts(sentClipCount, waitingCount, t),
-    detail:
-      failedCount > 0 ? t("sos.uploads.failed", { count: failedCount }) : t("sos.uploads.detail"),
-  };
+  } as const;
+  if (failedCount > 0) return { ...line, detail: t("sos.uploads.failed", { count: failedCount }) };
+  const isAllSent = sentClipCount > 0 && waitingCount === 0;
+  return isAllSent ? line : { ...line, detail: t("sos.uploads.detail") };
 }
 
 /** What the alarm is doing. No line claims more than the server or the recorder has confirmed. */
@@ -120,9 +121,22 @@ function getAudioWarning({ audioStatus }: AlarmProgress, t: TFunction): AlarmWar
   return { icon, title, detail: t(`sos.recording.${audioStatus}Detail`) };
 }
 
+function getVideoWarning(progress: AlarmProgress, t: TFunction): AlarmWarning | false {
+  const icon = "videocam-off";
+  if (progress.isCameraOff)
+    return { icon, title: t("sos.recording.noCamera"), isAboutPermission: true };
+  // The audio's warning about full storage covers the video too.
+  if (!progress.isVideoOutOfSpace || progress.audioStatus === "storageFull") return false;
+  return {
+    icon,
+    title: t("sos.recording.videoPaused"),
+    detail: t("sos.recording.videoPausedDetail"),
+  };
+}
+
 /** What the alarm cannot do, the most serious first. */
 export function listAlarmWarnings(progress: AlarmProgress, t: TFunction): AlarmWarning[] {
-  const { alarm, isOnline, isLocationOff, isCameraOff } = progress;
+  const { alarm, isOnline, isLocationOff } = progress;
   const warnings: (AlarmWarning | false)[] = [
     isLocationOff && { icon: "location", title: t("sos.location.off"), isAboutPermission: true },
     alarm.acknowledgedAt !== null &&
@@ -132,11 +146,7 @@ export function listAlarmWarnings(progress: AlarmProgress, t: TFunction): AlarmW
         detail: t("sos.delivery.offlineDetail"),
       },
     getAudioWarning(progress, t),
-    isCameraOff && {
-      icon: "videocam-off",
-      title: t("sos.recording.noCamera"),
-      isAboutPermission: true,
-    },
+    getVideoWarning(progress, t),
   ];
   return warnings.filter((warning) => warning !== false);
 }

@@ -33,6 +33,14 @@ test.each([
   expect(formatTimeRange(Date.parse(start), Date.parse(end))).toBe(expected);
 });
 
+test.each([
+  ["en", "2027-03-14T13:05:00Z", "at 14:05"],
+  ["en", "2027-03-13T21:53:00Z", "on Sat at 22:53"],
+  ["fr", "2027-03-13T21:53:00Z", "sam. à 22:53"],
+])("formatMoment in %s: %s reads %s", (language, time, expected) => {
+  expect(createBelgradeFormatters({ language }).formatMoment(Date.parse(time))).toBe(expected);
+});
+
 test("yesterday is the previous calendar day, also when that day had 23 hours", () => {
   const { formatDay } = createBelgradeFormatters({
     currentTime: Date.parse("2027-03-28T22:10:00Z"),

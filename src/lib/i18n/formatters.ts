@@ -16,6 +16,8 @@ export interface Formatters {
   formatClockTime(time: number): string;
   /** `14:05` today, `Mon 14:05` within a week, and `14 Mar 14:05` beyond. */
   formatTime(time: number): string;
+  /** `at 14:05` today and `on Mon at 14:05` otherwise, for a sentence such as "Closed at 14:05". */
+  formatMoment(time: number): string;
   /** `07:00 – 08:00` or `20:00 – Mon 12:00`. The end names its day only if it differs. */
   formatTimeRange(startTime: number, endTime: number): string;
   /** `Sunday 14 March`. */
@@ -49,13 +51,20 @@ export function createFormatters({
     return formatInZone(time, "clock", timeZone);
   }
 
-  function formatTimeWithDay(time: number): string {
+  function formatShortDay(time: number): string {
     const pattern = Math.abs(getDayOffset(time)) < daysInWeek ? "weekday" : "shortDate";
-    return `${formatInZone(time, pattern, timeZone, locale)} ${formatClockTime(time)}`;
+    return formatInZone(time, pattern, timeZone, locale);
   }
 
   function formatTime(time: number, baseTime: number): string {
-    return getDayOffset(time, baseTime) === 0 ? formatClockTime(time) : formatTimeWithDay(time);
+    const clockTime = formatClockTime(time);
+    return getDayOffset(time, baseTime) === 0 ? clockTime : `${formatShortDay(time)} ${clockTime}`;
+  }
+
+  function formatMoment(time: number): string {
+    const options = { lng: language, time: formatClockTime(time) };
+    if (getDayOffset(time) === 0) return i18n.t("common.moment.today", options);
+    return i18n.t("common.moment.otherDay", { ...options, day: formatShortDay(time) });
   }
 
   function formatDate(time: number): string {
@@ -66,6 +75,7 @@ export function createFormatters({
   return {
     formatClockTime,
     formatDate,
+    formatMoment,
     formatTime: (time) => formatTime(time, currentTime),
     formatTimeRange: (startTime, endTime) =>
       `${formatTime(startTime, currentTime)} – ${formatTime(endTime, startTime)}`,

@@ -6,6 +6,7 @@ export const common = {
   loading: "Loading",
   today: "Today",
   yesterday: "Yesterday",
+  moment: { today: "at {{time}}", otherDay: "on {{day}} at {{time}}" },
   offline: "Offline. Your work is saved on this phone.",
   units: { days: "d", hours: "h", minutes: "min", seconds: "s" },
   shifts: {

@@ -31,15 +31,15 @@ export const reports = {
     opensIn: "Opens in {{duration}}",
     closesIn: "Closes in {{duration}}",
     sendWithin: "Closed. Send within {{duration}}",
-    closed: "Closed at {{time}}",
+    closed: "Closed {{moment}}",
     draftKept: "Your draft is kept",
     sending: "On its way to the team",
     serverBusy: "Will try again soon",
     failed: "Not accepted. Tap to see why",
     stopped: "Not sent. Kept on this phone",
-    received: "Received {{time}}",
+    received: "Received {{moment}}",
     receipt: "Receipt {{serverAck}}",
-    started: "Started {{time}}",
+    started: "Started {{moment}}",
   },
   list: {
     sentCount: "{{sentCount, number}} of {{formCount, number}} sent",
@@ -160,13 +160,13 @@ export const reports = {
     closed: "The report closed before this photo was taken.",
   },
   result: {
-    waiting: "Your report is safe on this phone. It counts as sent at {{time}}, in time.",
-    waitingLate: "Your report is safe on this phone. It counts as sent late, at {{time}}.",
+    waiting: "Your report is safe on this phone. It counts as sent {{moment}}, in time.",
+    waitingLate: "Your report is safe on this phone. It counts as sent late, {{moment}}.",
     sendingTitle: "Sending your report",
-    sent: { title: "Report sent", message: "The team received it at {{time}}. Thank you." },
+    sent: { title: "Report sent", message: "The team received it {{moment}}. Thank you." },
     sentLate: {
       title: "Report sent late",
-      message: "The team received it at {{time}}. It counts as late.",
+      message: "The team received it {{moment}}. It counts as late.",
     },
     photosPending: {
       title: "Photos still to send",
@@ -205,7 +205,7 @@ export const reports = {
   },
   answers: {
     none: "No answer",
-    subtitle: "Your answers at {{time}}",
+    subtitle: "Your answers {{moment}}",
   },
   reminders: {
     opening: "This report is open now. You have {{duration}} to send it.",

@@ -22,7 +22,7 @@ export const sos = {
   hideLabel: "Hide this screen and keep the alarm on",
   delivery: {
     received: "The team has your alarm",
-    receivedAt: "Received at {{time}}",
+    receivedAt: "Received {{moment}}",
     offline: "No connection now",
     offlineDetail: "Call or send an SMS if you have moved.",
     sending: "Still trying to send it",
@@ -57,6 +57,8 @@ export const sos = {
     noCamera: "Camera off – no video is recorded",
     storageFull: "Phone storage is full – recording is off",
     storageFullDetail: "The alarm still works. Keep the app open.",
+    videoPaused: "Storage is nearly full – video is paused",
+    videoPausedDetail: "Video starts again once the recordings are sent.",
   },
   uploads: {
     none: "No recordings sent yet",

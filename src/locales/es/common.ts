@@ -6,6 +6,7 @@ export const common = {
   loading: "Cargando",
   today: "Hoy",
   yesterday: "Ayer",
+  moment: { today: "{{time}}", otherDay: "{{day}} {{time}}" },
   offline: "Sin conexión. Tu trabajo está guardado en este teléfono.",
   units: { days: "d", hours: "h", minutes: "min", seconds: "s" },
   shifts: {

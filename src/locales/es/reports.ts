@@ -31,15 +31,15 @@ export const reports = {
     opensIn: "Abre en {{duration}}",
     closesIn: "Cierra en {{duration}}",
     sendWithin: "Cerrado. Tienes {{duration}} para enviarlo",
-    closed: "Cerró: {{time}}",
+    closed: "Cerró: {{moment}}",
     draftKept: "Tu borrador se conserva",
     sending: "De camino al equipo",
     serverBusy: "Se reintentará pronto",
     failed: "No aceptado. Toca para ver por qué",
     stopped: "Sin enviar. Guardado en este teléfono",
-    received: "Recibido: {{time}}",
+    received: "Recibido: {{moment}}",
     receipt: "Recibo {{serverAck}}",
-    started: "Iniciado: {{time}}",
+    started: "Iniciado: {{moment}}",
   },
   list: {
     sentCount: "{{sentCount, number}}/{{formCount, number}} enviados",
@@ -159,13 +159,14 @@ export const reports = {
     closed: "El informe cerró antes de tomar esta foto.",
   },
   result: {
-    waiting: "Tu informe está a salvo en este teléfono. Cuenta como enviado a tiempo ({{time}}).",
-    waitingLate: "Tu informe está a salvo en este teléfono. Cuenta como enviado tarde ({{time}}).",
+    waiting: "Tu informe está a salvo en este teléfono. Cuenta como enviado a tiempo ({{moment}}).",
+    waitingLate:
+      "Tu informe está a salvo en este teléfono. Cuenta como enviado tarde ({{moment}}).",
     sendingTitle: "Enviando tu informe",
-    sent: { title: "Informe enviado", message: "El equipo lo recibió ({{time}}). Gracias." },
+    sent: { title: "Informe enviado", message: "El equipo lo recibió ({{moment}}). Gracias." },
     sentLate: {
       title: "Informe enviado tarde",
-      message: "El equipo lo recibió ({{time}}). Queda marcado con retraso.",
+      message: "El equipo lo recibió ({{moment}}). Queda marcado con retraso.",
     },
     photosPending: {
       title: "Quedan fotos por enviar",
@@ -206,7 +207,7 @@ export const reports = {
   },
   answers: {
     none: "Sin respuesta",
-    subtitle: "Tus respuestas ({{time}})",
+    subtitle: "Tus respuestas ({{moment}})",
   },
   reminders: {
     opening: "Este informe ya está abierto. Tienes {{duration}} para enviarlo.",

@@ -26,7 +26,7 @@ export const sos = {
   hideLabel: "Ocultar esta pantalla y mantener la alarma",
   delivery: {
     received: "El equipo tiene tu alarma",
-    receivedAt: "Recibida: {{time}}",
+    receivedAt: "Recibida: {{moment}}",
     offline: "Sin conexión",
     offlineDetail: "Si te has movido, llama o envía un SMS.",
     sending: "Seguimos intentando enviarla",
@@ -61,6 +61,8 @@ export const sos = {
     noCamera: "Cámara desactivada – no se graba vídeo",
     storageFull: "Almacenamiento lleno – no se graba nada",
     storageFullDetail: "La alarma sigue funcionando. Deja la app abierta.",
+    videoPaused: "Queda poco espacio – vídeo en pausa",
+    videoPausedDetail: "El vídeo se reanuda cuando se envíen las grabaciones.",
   },
   uploads: {
     none: "Aún no se han enviado grabaciones",

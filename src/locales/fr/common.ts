@@ -6,6 +6,7 @@ export const common = {
   loading: "Chargement",
   today: "Aujourd’hui",
   yesterday: "Hier",
+  moment: { today: "à {{time}}", otherDay: "{{day}} à {{time}}" },
   offline: "Hors ligne. Votre travail est enregistré sur ce téléphone.",
   units: { days: "j", hours: "h", minutes: "min", seconds: "s" },
   shifts: {

@@ -31,15 +31,15 @@ export const reports = {
     opensIn: "Ouvre dans {{duration}}",
     closesIn: "Ferme dans {{duration}}",
     sendWithin: "Fermé. À envoyer sous {{duration}}",
-    closed: "Fermé à {{time}}",
+    closed: "Fermé {{moment}}",
     draftKept: "Votre brouillon est conservé",
     sending: "En route vers l’équipe",
     serverBusy: "Nouvel essai sous peu",
     failed: "Refusé. Touchez pour savoir pourquoi",
     stopped: "Non envoyé. Conservé sur ce téléphone",
-    received: "Reçu à {{time}}",
+    received: "Reçu {{moment}}",
     receipt: "Récépissé {{serverAck}}",
-    started: "Commencé à {{time}}",
+    started: "Commencé {{moment}}",
   },
   list: {
     sentCount: "{{sentCount, number}}/{{formCount, number}} envoyés",
@@ -162,14 +162,14 @@ export const reports = {
   },
   result: {
     waiting:
-      "Votre rapport est gardé sur ce téléphone. Il compte comme envoyé à {{time}}, à temps.",
+      "Votre rapport est gardé sur ce téléphone. Il compte comme envoyé {{moment}}, à temps.",
     waitingLate:
-      "Votre rapport est gardé sur ce téléphone. Il compte comme envoyé à {{time}}, en retard.",
+      "Votre rapport est gardé sur ce téléphone. Il compte comme envoyé {{moment}}, en retard.",
     sendingTitle: "Envoi du rapport",
-    sent: { title: "Rapport envoyé", message: "L’équipe l’a reçu à {{time}}. Merci." },
+    sent: { title: "Rapport envoyé", message: "L’équipe l’a reçu {{moment}}. Merci." },
     sentLate: {
       title: "Rapport envoyé en retard",
-      message: "L’équipe l’a reçu à {{time}}. Il est marqué en retard.",
+      message: "L’équipe l’a reçu {{moment}}. Il est marqué en retard.",
     },
     photosPending: {
       title: "Photos encore à envoyer",
@@ -209,7 +209,7 @@ export const reports = {
   },
   answers: {
     none: "Sans réponse",
-    subtitle: "Vos réponses à {{time}}",
+    subtitle: "Vos réponses {{moment}}",
   },
   reminders: {
     opening: "Ce rapport est ouvert. Vous avez {{duration}} pour l’envoyer.",

@@ -22,7 +22,7 @@ export const sos = {
   hideLabel: "Masquer cet écran et garder l’alarme",
   delivery: {
     received: "L’équipe a reçu votre alarme",
-    receivedAt: "Reçue à {{time}}",
+    receivedAt: "Reçue {{moment}}",
     offline: "Pas de connexion",
     offlineDetail: "Si vous avez bougé, appelez ou envoyez un SMS.",
     sending: "Envoi toujours en cours",
@@ -58,6 +58,8 @@ export const sos = {
     noCamera: "Caméra coupée – aucune vidéo n’est enregistrée",
     storageFull: "Stockage plein – rien n’est enregistré",
     storageFullDetail: "L’alarme fonctionne quand même. Gardez l’appli ouverte.",
+    videoPaused: "Stockage presque plein – vidéo en pause",
+    videoPausedDetail: "La vidéo reprendra une fois les enregistrements envoyés.",
   },
   uploads: {
     none: "Aucun enregistrement envoyé",

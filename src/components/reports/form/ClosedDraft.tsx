@@ -16,7 +16,7 @@ import { SendButton } from "./SendButton";
 /** A draft whose form has closed: readable, and sendable in the grace period if it is valid. */
 export function ClosedDraft({ isInGracePeriod }: { isInGracePeriod: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatMoment, formatTime } = useFormatters();
   const form = useEditedForm();
   const { definition } = useReportEditor();
   const answers = useEditorState((state) => state.answers);
@@ -27,7 +27,7 @@ export function ClosedDraft({ isInGracePeriod }: { isInGracePeriod: boolean }): 
   return (
     <Screen
       title={form.title}
-      subtitle={t("reports.details.closed", { time: formatTime(form.closesAt) })}
+      subtitle={t("reports.details.closed", { moment: formatMoment(form.closesAt) })}
       hasFooterDivider
       footer={
         notice === "grace" ? (

@@ -27,7 +27,7 @@ export function ReportCard({ entry, now, formatters }: ReportCardProps): ReactNo
   const details = describeEntry(entry, now, { t, ...formatters });
   const times =
     form.isRepeatable && entry.kind !== "unstarted"
-      ? t("reports.details.started", { time: formatters.formatTime(entry.report.startedAt) })
+      ? t("reports.details.started", { moment: formatters.formatMoment(entry.report.startedAt) })
       : formatters.formatTimeRange(form.opensAt, form.closesAt);
 
   return (

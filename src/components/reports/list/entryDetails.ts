@@ -9,7 +9,7 @@ interface TextTools extends Formatters {
 }
 
 function describeDelivery({ report, delivery }: SubmittedEntry, tools: TextTools): string[] {
-  const { t, formatTime } = tools;
+  const { t, formatMoment } = tools;
   const { state, photoCount, sentPhotoCount, isServerBusy } = delivery;
   if (report.serverAck === null || report.receivedAt === null) {
     if (state === "sending" || state === "failed" || state === "stopped") {
@@ -18,7 +18,7 @@ function describeDelivery({ report, delivery }: SubmittedEntry, tools: TextTools
     return [t(isServerBusy ? "reports.details.serverBusy" : "reports.willSend")];
   }
   return [
-    t("reports.details.received", { time: formatTime(report.receivedAt) }),
+    t("reports.details.received", { moment: formatMoment(report.receivedAt) }),
     sentPhotoCount < photoCount
       ? t("reports.photosSent", { sentCount: sentPhotoCount, count: photoCount })
       : t("reports.details.receipt", { serverAck: report.serverAck }),
@@ -26,7 +26,7 @@ function describeDelivery({ report, delivery }: SubmittedEntry, tools: TextTools
 }
 
 function describeWindow(entry: ReportEntry, now: number, tools: TextTools): string[] {
-  const { t, formatTime, formatDuration } = tools;
+  const { t, formatMoment, formatDuration } = tools;
   const { form } = entry;
   const progress = entry.kind === "draft" ? [t("reports.progress", { ...entry.progress })] : [];
   switch (getEntryState(entry, now)) {
@@ -38,7 +38,7 @@ function describeWindow(entry: ReportEntry, now: number, tools: TextTools): stri
       ];
     case "missed":
       return [
-        t("reports.details.closed", { time: formatTime(form.closesAt) }),
+        t("reports.details.closed", { moment: formatMoment(form.closesAt) }),
         ...(entry.kind === "draft" ? [t("reports.details.draftKept")] : []),
       ];
     default:
@@ -50,7 +50,7 @@ function describeWindow(entry: ReportEntry, now: number, tools: TextTools): stri
   }
 }
 
-/** Returns the line below an entry's title, such as "Received 11:09 · 1 of 2 photos sent". */
+/** Returns the line below an entry's title, such as "Received at 11:09 · 1 of 2 photos sent". */
 export function describeEntry(entry: ReportEntry, now: number, tools: TextTools): string {
   const parts =
     entry.kind === "submitted" ? describeDelivery(entry, tools) : describeWindow(entry, now, tools);

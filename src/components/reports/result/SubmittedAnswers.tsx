@@ -12,9 +12,9 @@ export function SubmittedAnswers({ entry }: { entry: SubmittedEntry }): ReactNod
   const { t } = useTranslation();
   const { form, report, submittedAt } = entry;
   const definition = useReportDefinition(report);
-  const time = useFormatters().formatTime(submittedAt);
+  const moment = useFormatters().formatMoment(submittedAt);
   return (
-    <Screen title={form.title} subtitle={t("reports.answers.subtitle", { time })}>
+    <Screen title={form.title} subtitle={t("reports.answers.subtitle", { moment })}>
       <AnswerList
         definition={definition}
         answers={report.answers}

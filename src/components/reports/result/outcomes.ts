@@ -36,13 +36,13 @@ interface Outcome {
 export function describeOutcome(
   { form, report, submittedAt, delivery }: SubmittedEntry,
   t: TFunction,
-  { formatTime }: Formatters,
+  { formatMoment }: Formatters,
 ): Outcome {
   const { state, errorCode, isServerBusy } = delivery;
   const reason = t(`reports.reasons.${REASONS[errorCode ?? ""] ?? "other"}`);
   const waitingMessage = t(
     submittedAt < form.closesAt ? "reports.result.waiting" : "reports.result.waitingLate",
-    { time: formatTime(submittedAt) },
+    { moment: formatMoment(submittedAt) },
   );
 
   switch (state) {
@@ -64,7 +64,7 @@ export function describeOutcome(
         badge: RECEIVED_BADGES[state],
         title: t(`reports.result.${state}.title`),
         message: t(`reports.result.${state}.message`, {
-          time: formatTime(report.receivedAt ?? submittedAt),
+          moment: formatMoment(report.receivedAt ?? submittedAt),
         }),
       };
   }
