@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { PermissionsCheck } from "@/components/permissions/PermissionsCheck";
 import { Button } from "@/components/ui/Button";
+import { goBack } from "@/components/ui/goBack";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useDeviceAccess } from "@/hooks/usePermissions";
 import { listRequirements } from "@/lib/permissions/requirements";

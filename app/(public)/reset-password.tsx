@@ -4,13 +4,15 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { FailureBanner } from "@/components/auth/FailureBanner";
 import { FormTextField } from "@/components/auth/FormTextField";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { goBack } from "@/components/ui/goBack";
 import { IllustratedState } from "@/components/ui/IllustratedState";
 import { Illustration } from "@/components/ui/illustrations/Illustration";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
+import { Subtitle } from "@/components/ui/Subtitle";
 import { Text } from "@/components/ui/Text";
 import { useResetForm } from "@/hooks/useAccountForms";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
@@ -50,7 +52,7 @@ export default function ResetPasswordScreen(): ReactNode {
           <Illustration scene="mail" />
         </View>
       )}
-      <Text isMuted>{t("auth.reset.introduction")}</Text>
+      <Subtitle>{t("auth.reset.introduction")}</Subtitle>
       <FormTextField
         control={form.control}
         name="login"
@@ -63,14 +65,9 @@ export default function ResetPasswordScreen(): ReactNode {
         onSubmitEditing={isSubmitting ? undefined : submit}
       />
       {result && (
-        <Banner
-          isAlert
-          tone={failure === "offline" ? "warning" : "danger"}
-          icon={failure === "offline" ? "cloud-offline-outline" : "alert-circle"}
-          title={
-            failure === "offline" ? t("auth.reset.offline") : t(`auth.failures.${failure}.title`)
-          }
-          message={t(`auth.failures.${failure}.message`)}
+        <FailureBanner
+          failure={failure}
+          title={failure === "offline" ? t("auth.reset.offline") : undefined}
         />
       )}
       <Text variant="caption" isMuted>

@@ -1,7 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Brand } from "@/components/auth/Brand";
@@ -11,15 +14,23 @@ import { SignInIntroduction } from "@/components/auth/SignInIntroduction";
 import { TeamContact } from "@/components/sos/TeamContact";
 import { gradients, sizes, spacing } from "@/theme";
 
-/** Keeps the Sign in button above the keyboard while the password has the focus. */
-const KEYBOARD_OFFSET = 2 * sizes.control;
-
 export default function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [submitAreaHeight, setSubmitAreaHeight] = useState(0);
+
+  function handleSubmitAreaLayout(height: number, hasFailure: boolean): void {
+    setSubmitAreaHeight(height);
+    // On a small phone, a failure appears below the visible area.
+    if (hasFailure) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <LinearGradient {...gradients.screen} style={[styles.screen, { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
+        ref={scrollRef}
+        // Keeps Sign in above the keyboard while the password has the focus.
+        bottomOffset={sizes.control + submitAreaHeight}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -28,7 +39,7 @@ export default function SignInScreen(): ReactNode {
           <Brand />
           <SignInIntroduction />
           <TeamContact />
-          <SignInForm />
+          <SignInForm onSubmitAreaLayout={handleSubmitAreaLayout} />
         </View>
         <CoordinatorNote />
       </KeyboardAwareScrollView>

@@ -80,7 +80,7 @@ export function useLessonPlayback(lesson: Lesson): Playback {
     updatePosition(allowedSec);
   }
 
-  function play(): void {
+  function startPlayback(): void {
     if (positionSec >= lesson.durationSec) seekTo(0);
     player?.play();
   }
@@ -109,7 +109,7 @@ export function useLessonPlayback(lesson: Lesson): Playback {
     isSaveFailed,
     positionSec,
     seekLimitSec,
-    togglePlayback: isRunning ? () => player?.pause() : play,
+    togglePlayback: isRunning ? () => player?.pause() : startPlayback,
     seekTo,
   };
 }

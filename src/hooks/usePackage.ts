@@ -32,6 +32,7 @@ export function usePackageScan(): PackageScan {
   const { mutate, reset, data, isIdle, isError } = useMutation({
     mutationFn: (payload: string) => scanPackage(observer, payload),
     networkMode: "always",
+    gcTime: 0,
     onSuccess: (result) =>
       observer.services.playHaptic(result === "wrongPackage" ? "error" : "success"),
     onError: (error) => logError("Storing the package receipt", error),

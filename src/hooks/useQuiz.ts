@@ -14,9 +14,9 @@ export interface QuizAttempt {
   score: QuizScore | null;
   isSaveFailed: boolean;
   goToQuestion(index: number): void;
-  select(question: Question, optionId: string): void;
-  submit(): void;
-  restart(): void;
+  selectAnswer(question: Question, optionId: string): void;
+  submitQuiz(): void;
+  restartQuiz(): void;
 }
 
 /** Each answer is stored at once, so a quiz that was interrupted continues where it stopped. */
@@ -37,7 +37,7 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
     }
   }
 
-  function select(question: Question, optionId: string): void {
+  function selectAnswer(question: Question, optionId: string): void {
     const selectedIds = selectOption(question, answers[question.id] ?? [], optionId);
     const newAnswers = { ...answers, [question.id]: selectedIds };
     observer.services.playHaptic("selection");
@@ -45,7 +45,7 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
     runWrite(() => storeDraftAnswers(observer.database, quiz.id, newAnswers));
   }
 
-  function submit(): void {
+  function submitQuiz(): void {
     runWrite(() => {
       const newScore = submitAttempt(observer, { lessonId, quiz, answers });
       observer.services.playHaptic(newScore.isPassed ? "success" : "warning");
@@ -53,7 +53,7 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
     });
   }
 
-  function restart(): void {
+  function restartQuiz(): void {
     setAnswers({});
     setQuestionIndex(0);
     setScore(null);
@@ -65,8 +65,8 @@ export function useQuiz(lessonId: string, quiz: Quiz): QuizAttempt {
     score,
     isSaveFailed,
     goToQuestion: setQuestionIndex,
-    select,
-    submit,
-    restart,
+    selectAnswer,
+    submitQuiz,
+    restartQuiz,
   };
 }

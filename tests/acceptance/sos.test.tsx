@@ -11,6 +11,7 @@ import {
   findSosButton,
   holdSos,
   openActiveAlarm,
+  stopActiveAlarm,
   UNDELIVERED_TITLE,
 } from "./support/sosActions";
 
@@ -95,14 +96,21 @@ describe("the alarm screen", () => {
     expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
   });
 
-  test("it opens by itself after a restart, and keeps the screen awake", async () => {
+  test("it keeps the screen awake", async () => {
+    const app = await openHome();
+
+    await openActiveAlarm(app);
+
+    expect(app.phone.state.getState().wakeLockCount).toBe(1);
+  });
+
+  test("it opens by itself after a restart", async () => {
     const app = await openHome();
     await openActiveAlarm(app);
 
     await app.open();
 
     expect(await screen.findByText(ACTIVE_TITLE)).toBeOnTheScreen();
-    expect(app.phone.state.getState().wakeLockCount).toBe(1);
   });
 
   test("the red bar leads back to it", async () => {
@@ -115,14 +123,21 @@ describe("the alarm screen", () => {
     expect(await screen.findByText(ACTIVE_TITLE)).toBeOnTheScreen();
   });
 
-  test("Stop asks for confirmation, and then leads to Home", async () => {
+  test("Stop alone does not end the alarm", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+
+    await app.press("Stop alarm");
+
+    expect((await getEvidence(app.server)).alarm.state).toBe("active");
+  });
+
+  test("a confirmed Stop ends the alarm at Home", async () => {
     const app = await openHome();
     await app.navigate("/station");
     await openActiveAlarm(app);
 
-    await app.press("Stop alarm");
-    expect((await getEvidence(app.server)).alarm.state).toBe("active");
-    await app.press("I am safe, stop the alarm");
+    await stopActiveAlarm(app);
 
     expect((await getEvidence(app.server)).alarm.resolvedBy).toBe("observer");
     expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();

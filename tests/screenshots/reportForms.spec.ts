@@ -99,6 +99,9 @@ test("the camera", async ({ page, phone, capture, expectedErrors }) => {
   await capture("report-camera");
   await pressButton(page, t("reports.camera.shutter"));
   await capture("report-photo-review");
+  await pressButton(page, t("common.back"));
+  await capture("report-photo-leave-confirmation");
+  await pressButton(page, t("reports.leave.cancel"));
 
   await phone.set({ isStorageFull: true });
   await pressButton(page, t("reports.camera.use"));

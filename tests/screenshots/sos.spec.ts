@@ -30,6 +30,13 @@ test("the hold and the cancel bar", async ({ page, phone, capture }) => {
   await page.mouse.up();
 
   await page.getByRole("tab", { name: t("common.tabs.station") }).click();
+  await page.getByRole("button", { name: t("station.code.title") }).click();
+  await pressSos(page);
+  await capture("sos-holding-over-sheet");
+  await page.mouse.up();
+  await page.getByRole("button", { name: t("common.close"), exact: true }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
   await pressSos(page);
   await capture("sos-holding-small");
   await page.mouse.up();
@@ -92,10 +99,23 @@ test("sound only while unlocked", async ({ page, phone, capture }) => {
 });
 
 test("an alarm with storage full", async ({ page, phone, capture, expectedErrors }) => {
-  expectedErrors.push(/^Storing (an )?alarm/);
+  expectedErrors.push(/^Storing (an )?alarm/, /^Queueing kind=alarm/);
   await phone.set({ isStorageFull: true });
   await raiseAlarm(page);
   await capture("sos-storage-full");
+});
+
+test("an alarm with storage nearly full", async ({ page, phone, capture }) => {
+  await phone.set({ freeBytes: 100 * 1024 ** 2 });
+  await phone.injectFault(/\/clips$/, "loseRequest");
+  await raiseAlarm(page);
+  // Each lock closes a clip, and video pauses once several wait.
+  await expect(async () => {
+    await phone.set({ isLocked: true });
+    await phone.set({ isLocked: false });
+    await expect(page.getByText(t("sos.recording.videoPaused"))).toBeVisible({ timeout: 2_500 });
+  }).toPass();
+  await capture("sos-video-paused");
 });
 
 test("an alarm that outlives its session", async ({ page, phone, server, capture }) => {

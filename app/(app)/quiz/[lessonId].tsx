@@ -12,7 +12,9 @@ import type { Lesson, Quiz } from "@/lib/training/types";
 function QuizPages({ lesson, quiz }: { lesson: Lesson; quiz: Quiz }): ReactNode {
   const attempt = useQuiz(lesson.id, quiz);
   if (!attempt.score) return <QuizQuestion title={lesson.title} quiz={quiz} attempt={attempt} />;
-  return <QuizResult lesson={lesson} quiz={quiz} score={attempt.score} onRetry={attempt.restart} />;
+  return (
+    <QuizResult lesson={lesson} quiz={quiz} score={attempt.score} onRetry={attempt.restartQuiz} />
+  );
 }
 
 export default function QuizScreen(): ReactNode {

@@ -10,7 +10,7 @@ import { spacing, tones } from "@/theme";
 
 const { foreground, background } = tones.teal;
 
-/** Takes the place of a sign-up link, on the waves at the foot of the sign-in screen. */
+/** Replaces a sign-up link, on the waves at the foot of the sign-in screen. */
 export function CoordinatorNote(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

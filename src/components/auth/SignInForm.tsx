@@ -4,15 +4,20 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useSignInForm } from "@/hooks/useAccountForms";
 import { spacing } from "@/theme";
 
+import { FailureBanner } from "./FailureBanner";
 import { FormTextField } from "./FormTextField";
 
-export function SignInForm(): ReactNode {
+interface SignInFormProps {
+  /** Receives the height of what lies between the password field and the foot of Sign in. */
+  onSubmitAreaLayout(height: number, hasFailure: boolean): void;
+}
+
+export function SignInForm({ onSubmitAreaLayout }: SignInFormProps): ReactNode {
   const { t } = useTranslation();
   const { form, failure, submit } = useSignInForm();
   const { isSubmitting } = useFormState({ control: form.control });
@@ -57,28 +62,27 @@ export function SignInForm(): ReactNode {
           </View>
         }
       />
-      {failure && (
-        <Banner
-          isAlert
-          tone={failure === "offline" ? "warning" : "danger"}
-          icon={failure === "offline" ? "cloud-offline-outline" : "alert-circle"}
-          title={t(`auth.failures.${failure}.title`)}
-          message={t(`auth.failures.${failure}.message`)}
-        />
-      )}
-      <View style={styles.actions}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          onSubmitAreaLayout(nativeEvent.layout.height, failure !== null)
+        }
+        style={styles.submitArea}
+      >
+        {failure && <FailureBanner failure={failure} />}
         <Button
           label={t(isSubmitting ? "auth.signingIn" : "auth.signIn")}
           isLoading={isSubmitting}
           onPress={submit}
-        />
-        <Button
-          label={t("auth.forgotPassword")}
-          variant="link"
-          size="medium"
-          onPress={openPasswordReset}
+          style={styles.submitButton}
         />
       </View>
+      <Button
+        label={t("auth.forgotPassword")}
+        variant="link"
+        size="medium"
+        onPress={openPasswordReset}
+        style={styles.resetButton}
+      />
     </View>
   );
 }
@@ -86,5 +90,7 @@ export function SignInForm(): ReactNode {
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
   visibilityButton: { marginRight: -spacing.sm },
-  actions: { gap: spacing.xs, marginTop: spacing.xs },
+  submitArea: { gap: spacing.sm },
+  submitButton: { marginTop: spacing.xs },
+  resetButton: { marginTop: -spacing.xs },
 });

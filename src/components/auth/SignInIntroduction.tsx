@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { Subtitle } from "@/components/ui/Subtitle";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useSession } from "@/stores/session";
@@ -30,7 +31,7 @@ export function SignInIntroduction(): ReactNode {
       <Text role="heading" variant={isNarrow ? "title" : "display"}>
         {t("auth.welcome")}
       </Text>
-      <Text isMuted>{t("auth.introduction")}</Text>
+      <Subtitle>{t("auth.introduction")}</Subtitle>
     </View>
   );
 }

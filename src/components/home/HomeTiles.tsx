@@ -7,24 +7,12 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 export function HomeTiles(): ReactNode {
   const isNarrow = useIsNarrow();
-  if (isNarrow) {
-    return (
-      <>
-        <View style={styles.row}>
-          <TrainingTile />
-        </View>
-        <View style={styles.row}>
-          <MessagesTile />
-        </View>
-      </>
-    );
-  }
   return (
-    <View style={styles.row}>
+    <View style={[styles.tiles, !isNarrow && styles.row]}>
       <TrainingTile />
       <MessagesTile />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: 10 } });
+const styles = StyleSheet.create({ tiles: { gap: 10 }, row: { flexDirection: "row" } });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -35,7 +35,7 @@ export function MessageDetail({ message }: { message: Message }): ReactNode {
       </Card>
       {readAt !== null && (
         <View style={styles.readMark}>
-          <Icon name="checkmark-done" size={16} color={colors.primary} />
+          <InlineIcon name="checkmark-done" size={16} color={colors.primary} />
           <Text variant="caption" isMuted>
             {t("messages.readAt", { time: formatTime(readAt) })}
           </Text>

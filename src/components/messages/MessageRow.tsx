@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { MessageSummary } from "@/lib/messages/storage";
 import { colors, radii, spacing } from "@/theme";
 
@@ -19,7 +18,6 @@ export function MessageRow({
   time: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const isUnread = message.readAt === null;
   const sender = t(`messages.senders.${message.sender}`);
   const state = t(isUnread ? "messages.unread" : "messages.read");
@@ -37,19 +35,19 @@ export function MessageRow({
           <Text variant="caption" isMuted style={styles.sender}>
             {sender}
           </Text>
-          {isUnread && (
-            <View style={styles.marker}>
-              <View style={styles.dot} />
-              {!isNarrow && (
+          <View style={styles.status}>
+            {isUnread && (
+              <View style={styles.marker}>
+                <View style={styles.dot} />
                 <Text variant="caption" weight="semibold" color={colors.primary}>
                   {t("messages.new")}
                 </Text>
-              )}
-            </View>
-          )}
-          <Text variant="caption" isMuted isTabular>
-            {time}
-          </Text>
+              </View>
+            )}
+            <Text variant="caption" isMuted isTabular>
+              {time}
+            </Text>
+          </View>
         </View>
         <Text variant="label" weight={isUnread ? "bold" : "medium"}>
           {message.title}
@@ -67,6 +65,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 2 },
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   sender: { flexGrow: 1 },
+  status: { flexDirection: "row", gap: spacing.xs },
   marker: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Subtitle } from "@/components/ui/Subtitle";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -32,7 +33,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
   const progressText = t("permissions.progress", { grantedCount, totalCount });
   useAnnouncement(progressText);
 
-  function request(prompt: Requirement["prompt"]): void {
+  function requestPermission(prompt: Requirement["prompt"]): void {
     setHasFailed(false);
     requestAccess(observer, prompt).catch((error: unknown) => {
       logError(`Requesting prompt=${prompt}`, error);
@@ -46,7 +47,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
       icon="battery-half"
       title={t("permissions.battery.title")}
       message={t("permissions.battery.message")}
-      onPress={() => request(null)}
+      onPress={() => requestPermission(null)}
     />
   );
 
@@ -54,7 +55,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
     <>
       <View style={styles.group}>
         <Title>{t(isReady ? "permissions.readyHeading" : "permissions.heading")}</Title>
-        <Text isMuted>{t(isReady ? "permissions.readyIntro" : "permissions.intro")}</Text>
+        <Subtitle>{t(isReady ? "permissions.readyIntro" : "permissions.intro")}</Subtitle>
       </View>
       <View style={styles.group}>
         <Text variant="caption" isMuted isTabular>
@@ -70,7 +71,7 @@ export function PermissionsCheck({ access }: { access: DeviceAccess }): ReactNod
             key={requirement.name}
             requirement={requirement}
             isNext={requirement === nextRequirement}
-            onRequest={() => request(requirement.prompt)}
+            onRequest={() => requestPermission(requirement.prompt)}
           />
         ))}
       </ListGroup>

@@ -24,13 +24,13 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
     setGroupToAbandon(null);
   }
 
-  function close(): void {
+  function closeSheet(): void {
     setGroupToAbandon(null);
     onClose();
   }
 
   function signOut(): void {
-    close();
+    closeSheet();
     runDetached("Signing out", session.signOut());
   }
 
@@ -38,7 +38,7 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
     return (
       <Sheet
         isOpen={isOpen}
-        onClose={close}
+        onClose={closeSheet}
         title={t("profile.stopTrying.title")}
         message={t("profile.stopTrying.message")}
       >
@@ -59,24 +59,24 @@ export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
     return (
       <Sheet
         isOpen={isOpen}
-        onClose={close}
+        onClose={closeSheet}
         title={t("profile.blocked.title")}
         message={t("profile.blocked.message")}
       >
-        <BlockerList blockers={blockers} onLeave={close} onStopTrying={setGroupToAbandon} />
-        <Button label={t("common.close")} variant="secondary" onPress={close} />
+        <BlockerList blockers={blockers} onLeave={closeSheet} onStopTrying={setGroupToAbandon} />
+        <Button label={t("common.close")} variant="secondary" onPress={closeSheet} />
       </Sheet>
     );
   }
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={close}
+      onClose={closeSheet}
       title={t("profile.signOut.title")}
       message={t("profile.signOut.message")}
     >
       <Button label={t("profile.signOut.confirm")} variant="danger" onPress={signOut} />
-      <Button label={t("common.cancel")} variant="secondary" onPress={close} />
+      <Button label={t("common.cancel")} variant="secondary" onPress={closeSheet} />
     </Sheet>
   );
 }

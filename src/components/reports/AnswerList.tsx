@@ -89,7 +89,8 @@ export function AnswerList({
     const text = formatAnswer(t, answer);
     const hasPhotos = field.kind === "photo" && text !== "";
     const hasError = areErrorsShown && errors.has(field.id);
-    const isInline = !hasLargeText && (field.kind === "number" || field.kind === "bool");
+    const isShort = text === "" || field.kind === "number" || field.kind === "bool";
+    const isInline = isShort && !hasLargeText;
     return (
       <View
         key={field.id}
@@ -105,7 +106,8 @@ export function AnswerList({
           <View style={styles.answer}>
             {hasError && <Icon name="alert-circle" size={18} color={colors.danger} />}
             <Text
-              weight={text ? "semibold" : "regular"}
+              variant={text ? "body" : "caption"}
+              weight="semibold"
               isMuted={!text}
               isTabular={field.kind === "number"}
               color={hasError ? colors.danger : undefined}

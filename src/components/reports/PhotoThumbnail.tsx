@@ -1,4 +1,3 @@
-import { Image, type ImageProps } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -12,15 +11,12 @@ import { getPhotoPath } from "@/lib/reports/photos";
 import { useObserver } from "@/stores/session";
 import { colors, radii, sizes, spacing, tones } from "@/theme";
 
+import { PhotoImage } from "./PhotoImage";
+
 export const photoStyles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
   tile: { width: 104, minHeight: 104, borderRadius: radii.sm },
 });
-
-/** Cached in memory only, so that deleting the file leaves no copy on the phone. */
-export function PhotoImage(props: ImageProps): ReactNode {
-  return <Image cachePolicy="memory" accessibilityLabel="" {...props} />;
-}
 
 interface PhotoThumbnailProps {
   photoId: string;
@@ -51,11 +47,7 @@ export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProp
         title={t("reports.photos.name", { number })}
         onClose={closeSheet}
       >
-        <PhotoImage
-          source={source}
-          contentFit="contain"
-          style={[styles.image, { height: 0.55 * height }]}
-        />
+        <PhotoImage source={source} contentFit="contain" style={{ height: 0.5 * height }} />
         <Button variant="secondary" label={t("common.close")} onPress={closeSheet} />
       </Sheet>
       {onRemove && (
@@ -78,11 +70,7 @@ export function PhotoThumbnail({ photoId, number, onRemove }: PhotoThumbnailProp
             onConfirm={onRemove}
             onClose={closeSheet}
           >
-            <PhotoImage
-              source={source}
-              contentFit="contain"
-              style={[styles.image, { height: 0.28 * height }]}
-            />
+            <PhotoImage source={source} contentFit="contain" style={{ height: 0.28 * height }} />
           </ConfirmSheet>
         </>
       )}

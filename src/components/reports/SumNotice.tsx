@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Text } from "@/components/ui/Text";
 import type { SumMismatch } from "@/lib/forms/sumChecks";
 import type { Field } from "@/lib/forms/types";
@@ -39,7 +39,7 @@ export function SumNotice({ mismatch, fields, title }: SumNoticeProps): ReactNod
   return (
     <View accessible style={styles.notice}>
       <View style={styles.header}>
-        <Icon name="calculator-outline" color={foreground} />
+        <InlineIcon name="calculator-outline" color={foreground} />
         <View style={styles.text}>
           {title ? (
             <Text variant="label" color={foreground}>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: background,
   },
-  header: { flexDirection: "row", gap: spacing.xs },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
   text: { flex: 1 },
   side: {
     flexDirection: "row",

@@ -38,7 +38,7 @@ function describeOverview(t: TFunction, overview: Overview): Summary {
   };
 }
 
-/** Takes the place of the next report when there is none. */
+/** Replaces the next report when there is none. */
 export function SummaryCard({ overview }: { overview: Overview }): ReactNode {
   const { t } = useTranslation();
   const { title, message, badge } = describeOverview(t, overview);

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { goBack } from "@/components/ui/goBack";
 import { Icon } from "@/components/ui/Icon";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
 import { useAlarmProgress } from "@/hooks/useAlarmProgress";

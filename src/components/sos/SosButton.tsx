@@ -11,18 +11,21 @@ import { HoldRing } from "./HoldRing";
 
 const WIDTH = 64;
 const RING_INSET = 3;
+/** Lets the hint's round corners cover the title too. */
+const HINT_OVERHANG = 4;
 
 /** The small SOS button of a screen's header. */
 export function SosButton(): ReactNode {
   const { t } = useTranslation();
   const { phase, progress, pressableProps } = useSosHold();
   // The hint covers the rest of the header.
-  const hintWidth = useWindowDimensions().width - 2 * spacing.md - WIDTH - spacing.xs;
+  const hintWidth =
+    useWindowDimensions().width - 2 * spacing.md - WIDTH - spacing.xs + HINT_OVERHANG;
   // The thumb covers the ring, so the hint fills too.
   const fillStyle = useAnimatedStyle(() => ({ width: hintWidth * progress.get() }));
 
   return (
-    <View>
+    <View style={styles.container}>
       {phase !== "idle" && (
         <View style={[styles.hint, { width: hintWidth }]}>
           <Animated.View style={[styles.hintFill, fillStyle]} />
@@ -52,6 +55,7 @@ export function SosButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: "stretch" },
   button: {
     width: WIDTH,
     height: sizes.touchTarget,
@@ -64,11 +68,13 @@ const styles = StyleSheet.create({
   pressed: { boxShadow: shadows.danger },
   hint: {
     position: "absolute",
+    top: -HINT_OVERHANG,
+    bottom: -HINT_OVERHANG,
     right: WIDTH + spacing.xs,
-    height: sizes.touchTarget,
     justifyContent: "center",
     borderRadius: radii.sm,
-    boxShadow: `0 0 3px 5px ${colors.cream}`,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.navy,
     overflow: "hidden",
     pointerEvents: "none",

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   fill: { height: "100%", backgroundColor: gradients.alarm.colors[1], opacity: 0.55 },
   centered: { alignItems: "center", justifyContent: "center" },
   disc: { borderRadius: radii.pill, backgroundColor: colors.white },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingTop: 2 },
   narrowTitle: { fontSize: 19, lineHeight: 22 },
 });

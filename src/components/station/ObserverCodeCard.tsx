@@ -57,7 +57,7 @@ export function ObserverCodeCard({ observer }: { observer: Assignment["observer"
           <View accessible role="img" aria-label={t("station.code.qr")} style={styles.enlargedQr}>
             <QRCode
               value={observerCode}
-              size={Math.min(MAX_ENLARGED_QR_SIZE, height / 3)}
+              size={Math.min(MAX_ENLARGED_QR_SIZE, 0.28 * height)}
               color={colors.navy}
             />
           </View>
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   narrowCode: { fontSize: 24, lineHeight: 32, letterSpacing: 1 },
   qrFrame: { padding: spacing.xs, borderRadius: spacing.sm, backgroundColor: colors.white },
   enlarged: { alignItems: "center", gap: spacing.xxs, paddingBottom: spacing.xs },
-  enlargedQr: { paddingBottom: spacing.md },
+  enlargedQr: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   enlargedCode: { letterSpacing: 3 },
 });

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
+import { goBack } from "@/components/ui/goBack";
 import { IconTile } from "@/components/ui/IconTile";
 import { IllustratedState } from "@/components/ui/IllustratedState";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { useFormatters } from "@/hooks/useFormatters";
 
 interface PackageConfirmationProps {

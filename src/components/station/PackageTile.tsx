@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
+import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { usePackageStatus } from "@/hooks/usePackage";
@@ -21,7 +20,7 @@ export function PackageTile(): ReactNode {
   const title = t("station.package.tile");
   const stateLabel = t(`station.package.states.${state}`);
   return (
-    <Card style={styles.card}>
+    <ListGroup>
       <ListRow
         title={title}
         accessibilityLabel={`${title}, ${stateLabel}`}
@@ -29,8 +28,6 @@ export function PackageTile(): ReactNode {
         trailing={<StatusChip label={stateLabel} {...STATE_CHIPS[state]} />}
         onPress={() => router.push("/package")}
       />
-    </Card>
+    </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

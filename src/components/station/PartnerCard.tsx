@@ -70,6 +70,11 @@ export function PartnerCard({ partner }: { partner: Assignment["partner"] }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.sm },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { Text } from "@/components/ui/Text";
 import type { Assignment } from "@/lib/assignment/assignment";
@@ -19,7 +19,7 @@ export function StationCard({ station }: { station: Assignment["station"] }): Re
         {name}
       </Text>
       <View style={styles.address}>
-        <Icon name="location-outline" color={colors.textMuted} />
+        <InlineIcon name="location-outline" color={colors.textMuted} />
         <Text variant="label" weight="regular" isMuted selectable style={styles.addressText}>
           {`${addressText}, ${municipality}`}
         </Text>
@@ -30,6 +30,11 @@ export function StationCard({ station }: { station: Assignment["station"] }): Re
 
 const styles = StyleSheet.create({
   card: { alignItems: "flex-start", gap: spacing.xs },
-  address: { flexDirection: "row", alignSelf: "stretch", gap: spacing.xxs },
+  address: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    alignSelf: "stretch",
+    gap: spacing.xxs,
+  },
   addressText: { flex: 1 },
 });

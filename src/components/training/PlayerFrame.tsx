@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { PinnedTextArea } from "@/components/ui/PinnedTextArea";
 import { ScreenSlotsContext } from "@/components/ui/screenSlots";
 import { colors, radii, spacing } from "@/theme";
 
@@ -16,29 +15,14 @@ interface PlayerFrameProps {
   controls: ReactNode;
 }
 
-function FullScreenOverlay({
-  onExitFullScreen,
-  controls,
-}: Pick<PlayerFrameProps, "onExitFullScreen" | "controls">): ReactNode {
+function FullScreenButtons({ onExit }: { onExit(): void }): ReactNode {
   const { t } = useTranslation();
   const { headerAction } = use(ScreenSlotsContext);
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.overlay, { left: insets.top, right: insets.bottom }]}>
+    <View style={styles.buttons}>
       <StatusBar hidden />
-      <View style={styles.topRow}>
-        <IconButton
-          icon="contract"
-          label={t("training.player.exitFullScreen")}
-          onPress={onExitFullScreen}
-        />
-        {headerAction}
-      </View>
-      {controls ? (
-        <View style={styles.floatingControls}>
-          <PinnedTextArea>{controls}</PinnedTextArea>
-        </View>
-      ) : null}
+      <IconButton icon="contract" label={t("training.player.exitFullScreen")} onPress={onExit} />
+      {headerAction}
     </View>
   );
 }
@@ -54,16 +38,15 @@ export function PlayerFrame({
   controls,
 }: PlayerFrameProps): ReactNode {
   const { width, height } = useSafeAreaFrame();
-  const landscapeStyle = [styles.landscape, { width: height, height: width }];
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = { paddingTop: insets.top, paddingBottom: insets.bottom };
+  const landscapeSize = { width: height - insets.top - insets.bottom, height: width };
   return (
-    <View style={isFullScreen ? styles.display : styles.card}>
-      <View style={isFullScreen && landscapeStyle}>
+    <View style={isFullScreen ? [styles.display, safeAreaStyle] : styles.card}>
+      <View style={isFullScreen && [styles.landscape, landscapeSize]}>
         <View style={isFullScreen ? styles.fullPicture : styles.cardPicture}>{picture}</View>
-        {isFullScreen ? (
-          <FullScreenOverlay onExitFullScreen={onExitFullScreen} controls={controls} />
-        ) : (
-          controls
-        )}
+        {controls}
+        {isFullScreen && <FullScreenButtons onExit={onExitFullScreen} />}
       </View>
     </View>
   );
@@ -79,16 +62,15 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.navy,
   },
-  landscape: { position: "absolute", transform: [{ rotate: "90deg" }] },
+  landscape: { transform: [{ rotate: "90deg" }] },
   fullPicture: { flex: 1 },
-  overlay: {
+  buttons: {
     position: "absolute",
-    top: 0,
-    bottom: 0,
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: "row",
     justifyContent: "space-between",
-    padding: spacing.sm,
     pointerEvents: "box-none",
   },
-  topRow: { flexDirection: "row", justifyContent: "space-between", pointerEvents: "box-none" },
-  floatingControls: { borderRadius: radii.xl, backgroundColor: colors.navy },
 });

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Screen } from "@/components/ui/Screen";
+import { Subtitle } from "@/components/ui/Subtitle";
 import { Text } from "@/components/ui/Text";
 import { Title } from "@/components/ui/Title";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -66,7 +67,7 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
       <Button
         label={t(isLast ? "training.quiz.finish" : "training.quiz.next")}
         isDisabled={selectedIds.length === 0}
-        onPress={isLast ? attempt.submit : () => goToQuestion(questionIndex + 1)}
+        onPress={isLast ? attempt.submitQuiz : () => goToQuestion(questionIndex + 1)}
         style={styles.nextButton}
       />
     </View>
@@ -93,7 +94,7 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
         ) : (
           <Title>{question.text}</Title>
         )}
-        <Text isMuted>{t(isSingle ? "training.quiz.chooseOne" : "training.quiz.chooseAll")}</Text>
+        <Subtitle>{t(isSingle ? "training.quiz.chooseOne" : "training.quiz.chooseAll")}</Subtitle>
       </View>
       <View
         key={question.id}
@@ -107,7 +108,7 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
             kind={isSingle ? "radio" : "checkbox"}
             label={text}
             isSelected={selectedIds.includes(id)}
-            onPress={() => attempt.select(question, id)}
+            onPress={() => attempt.selectAnswer(question, id)}
           />
         ))}
       </View>

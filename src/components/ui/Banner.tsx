@@ -5,6 +5,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, radii, sizes, spacing, type Tone, tones } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { InlineIcon } from "./InlineIcon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -28,7 +29,7 @@ export function Banner({ tone, icon, title, message, isAlert, onPress }: BannerP
   const content = (
     <>
       <View style={Boolean(message) && styles.topIcon}>
-        <Icon name={icon} color={foreground} />
+        <InlineIcon name={icon} color={foreground} />
       </View>
       <View style={styles.text}>
         <Text variant="label" color={foreground} style={styles.title}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { colors, radii, sizes, spacing, tones } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
@@ -47,6 +48,8 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { foreground, background, border } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  // With large text, the label needs the whole width.
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -61,7 +64,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} color={foreground} />}
       <Text
         variant={size === "large" ? "body" : "label"}
         weight="semibold"

@@ -22,7 +22,13 @@ export function Countdown({ label, endTime, color = colors.primary }: CountdownP
   const parts = splitDuration(endTime - useServerTime());
   const isNarrow = useIsNarrow();
   return (
-    <Text role="timer" variant="figure" color={color} style={isNarrow && styles.narrowFigure}>
+    <Text
+      role="timer"
+      variant="figure"
+      color={color}
+      maxFontSizeMultiplier={1.5}
+      style={isNarrow && styles.narrowFigure}
+    >
       <Text variant="label" weight="regular" isMuted style={styles.nestedText}>
         {`${label} `}
       </Text>

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "@/theme";
 
-import { Icon } from "./Icon";
+import { InlineIcon } from "./InlineIcon";
 import { Text } from "./Text";
 
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
     <View accessible role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={18} color={colors.danger} />
+      <InlineIcon name="alert-circle" size={18} color={colors.danger} />
       <Text variant="caption" weight="medium" color={colors.danger} style={styles.message}>
         {message}
       </Text>
@@ -18,6 +18,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", gap: spacing.xxs },
+  error: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xxs },
   message: { flex: 1 },
 });

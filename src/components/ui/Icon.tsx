@@ -5,7 +5,7 @@ import { colors } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: string;

@@ -7,7 +7,7 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { spacing } from "@/theme";
 
 import { Illustration, type IllustrationProps } from "./illustrations/Illustration";
-import { Text } from "./Text";
+import { Subtitle } from "./Subtitle";
 import { Title } from "./Title";
 
 interface IllustratedStateProps extends Omit<IllustrationProps, "width"> {
@@ -47,11 +47,7 @@ export function IllustratedState({
       <EnteringIllustration key={badge} scene={scene} badge={badge} width={isNarrow ? 120 : 180} />
       <View style={[styles.text, !isNarrow && styles.insetText]}>
         <Title isCentered>{title}</Title>
-        {message ? (
-          <Text variant={isNarrow ? "label" : "body"} weight="regular" isMuted isCentered>
-            {message}
-          </Text>
-        ) : null}
+        {message ? <Subtitle isCentered>{message}</Subtitle> : null}
       </View>
       {children}
     </View>

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors, radii, sizes, spacing, tones } from "@/theme";
 
-import { Icon } from "./Icon";
+import { InlineIcon } from "./InlineIcon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -46,9 +46,9 @@ export function OptionRow({
         style,
       ]}
     >
-      {isSelected && <Icon name={ICONS[kind].selected} size={24} color={colors.primary} />}
+      {isSelected && <InlineIcon name={ICONS[kind].selected} size={24} color={colors.primary} />}
       {!isSelected && !isCentered && (
-        <Icon name={ICONS[kind].unselected} size={24} color={colors.inputBorder} />
+        <InlineIcon name={ICONS[kind].unselected} size={24} color={colors.inputBorder} />
       )}
       <Text
         weight="medium"

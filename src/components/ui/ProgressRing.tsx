@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
-import { colors } from "@/theme";
+import { colors, sizes } from "@/theme";
 
 import { Text } from "./Text";
+
+const MIN_FONT_SIZE = 11;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -21,11 +23,11 @@ interface ProgressRingProps {
 export function ProgressRing({
   progress,
   label,
-  size = 50,
+  size = sizes.iconTile,
   color = colors.accent,
 }: ProgressRingProps): ReactNode {
   const percent = Math.round(100 * progress);
-  const strokeWidth = Math.round(size / 9);
+  const strokeWidth = Math.floor(size / 9);
   const circle = {
     cx: size / 2,
     cy: size / 2,
@@ -67,7 +69,7 @@ export function ProgressRing({
         allowFontScaling={false}
         weight="bold"
         style={{
-          fontSize: Math.round(size * (percent === 100 ? 0.2 : 0.23)),
+          fontSize: Math.max(MIN_FONT_SIZE, Math.round(size * (percent === 100 ? 0.2 : 0.23))),
           lineHeight: size / 2,
         }}
       >

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { colors, sizes, spacing } from "@/theme";
 
+import { goBack } from "./goBack";
 import { IconButton } from "./IconButton";
 import { PinnedTextArea } from "./PinnedTextArea";
 import { ScreenSlotsContext } from "./screenSlots";
@@ -19,12 +19,6 @@ export interface ScreenHeaderProps {
   hasBackButton?: boolean;
   /** Replaces the small SOS button. */
   headerAction?: ReactNode;
-}
-
-/** Goes to the previous screen, or to Home from a screen that a link or a notification opened. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 export function ScreenHeader({

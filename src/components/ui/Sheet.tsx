@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "@/theme";
 
 import { ScreenHeader } from "./ScreenHeader";
-import { Text } from "./Text";
+import { Subtitle } from "./Subtitle";
 import { Title } from "./Title";
 
 export interface SheetProps {
@@ -35,6 +35,12 @@ function SheetHandle(): ReactNode {
 export function Sheet({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => {
+    // The sheet slides away while the modal fades, and returns if it is opened again meanwhile.
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
   useEffect(() => {
     // The modal would cover the screen that opens next, such as the alarm's.
     if (isOpen && !isFocused) onClose();
@@ -57,11 +63,12 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
         </View>
         <View style={styles.sheetArea}>
           <BottomSheet
+            ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
-            onClose={onClose}
+            onClose={isOpen ? onClose : undefined}
             backgroundComponent={null}
             handleComponent={SheetHandle}
             style={styles.sheet}
@@ -70,7 +77,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
               <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
                 <View style={styles.text}>
                   <Title>{title}</Title>
-                  {message ? <Text isMuted>{message}</Text> : null}
+                  {message ? <Subtitle>{message}</Subtitle> : null}
                 </View>
                 {children}
               </View>

@@ -12,7 +12,7 @@ import { radii, sizes, spacing, tones } from "@/theme";
 
 import { Card } from "./Card";
 
-/** Pulsing cards that hold the place of content during its first download. */
+/** Pulsing placeholder cards, shown during the first download. */
 export function Skeleton({ cardCount = 4 }: { cardCount?: number }): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);

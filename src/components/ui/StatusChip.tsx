@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone, tones } from "@/theme";
 
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "./Icon";
+import { InlineIcon } from "./InlineIcon";
 import { Text } from "./Text";
 
 export interface StatusChipProps {
@@ -16,7 +17,7 @@ export function StatusChip({ label, icon, tone }: StatusChipProps): ReactNode {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
-      <Icon name={icon} size={14} color={foreground} />
+      <InlineIcon name={icon} size={14} color={foreground} />
       <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -6,17 +6,17 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { DarkScreen } from "@/components/ui/DarkScreen";
+import { goBack } from "@/components/ui/goBack";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { PinnedTextArea } from "@/components/ui/PinnedTextArea";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { AddPhotoResult } from "@/lib/reports/editor";
 import type { CapturedPhoto } from "@/lib/reports/photos";
 import { useReportEditor } from "@/stores/reportEditor";
-import { colors, radii, spacing } from "@/theme";
+import { colors, spacing } from "@/theme";
 
-import { PhotoImage } from "../PhotoThumbnail";
+import { PhotoImage } from "../PhotoImage";
 
 interface PhotoReviewProps {
   fieldId: string;
@@ -26,7 +26,7 @@ interface PhotoReviewProps {
 
 export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const editor = useReportEditor();
   const [status, setStatus] = useState<"idle" | "saving" | AddPhotoResult>("idle");
@@ -60,14 +60,14 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
             </Text>
           )}
         </PinnedTextArea>
-        <View style={[styles.actions, !isNarrow && styles.inlineActions]}>
+        <View style={[styles.actions, !hasLargeText && styles.inlineActions]}>
           <Button
             variant="translucent"
             icon="refresh"
             label={t("reports.camera.retake")}
             isDisabled={isBusy}
             onPress={onRetake}
-            style={!isNarrow && styles.inlineAction}
+            style={!hasLargeText && styles.inlineAction}
           />
           <Button
             variant="inverse"
@@ -76,7 +76,7 @@ export function PhotoReview({ fieldId, photo, onRetake }: PhotoReviewProps): Rea
             isLoading={isBusy}
             isDisabled={status === "closed"}
             onPress={() => void keepPhoto()}
-            style={!isNarrow && styles.inlineAction}
+            style={!hasLargeText && styles.inlineAction}
           />
         </View>
       </View>
@@ -95,11 +95,9 @@ const styles = StyleSheet.create({
   photo: {
     flex: 1,
     marginHorizontal: spacing.xs,
-    borderRadius: radii.xl,
-    backgroundColor: colors.translucent,
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   actions: { gap: spacing.xs },
   inlineActions: { flexDirection: "row" },
-  inlineAction: { flex: 1 },
+  inlineAction: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput, useWindowDimensions, View } from "react-nat
 import { FieldError } from "@/components/ui/FieldError";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { TableBlock } from "@/lib/forms/layout";
 import { sumValues } from "@/lib/forms/sumChecks";
 import type { Field } from "@/lib/forms/types";
@@ -28,6 +29,7 @@ interface NumberRowProps {
 
 function NumberRow({ field, isReadOnly, inputRef, onNext }: NumberRowProps): ReactNode {
   const cellWidth = CELL_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const hasLargeText = useHasLargeText();
   const control = useFieldControl(field, isReadOnly);
   return (
     <FieldAnchor fieldId={field.id} style={styles.row}>
@@ -35,7 +37,7 @@ function NumberRow({ field, isReadOnly, inputRef, onNext }: NumberRowProps): Rea
         <Text variant="label" weight="medium" style={[styles.label, { minWidth: cellWidth }]}>
           {field.label}
         </Text>
-        <View style={{ width: cellWidth }}>
+        <View style={{ width: hasLargeText ? "100%" : cellWidth }}>
           <NumberInput
             ref={inputRef}
             control={control}

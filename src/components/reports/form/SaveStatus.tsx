@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Text } from "@/components/ui/Text";
 import { useEditorState, useReportEditor } from "@/stores/reportEditor";
 import { spacing, tones } from "@/theme";
@@ -41,7 +41,7 @@ export function SaveStatus(): ReactNode {
         </Text>
         {isSaved && (
           <View style={styles.saved}>
-            <Icon name="checkmark-done" size={16} color={tones.success.foreground} />
+            <InlineIcon name="checkmark-done" size={16} color={tones.success.foreground} />
             <Text variant="caption" weight="semibold" color={tones.success.foreground}>
               {t("reports.form.saved")}
             </Text>

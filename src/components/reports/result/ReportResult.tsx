@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -81,9 +82,12 @@ export function ReportResult({ entry }: { entry: SubmittedEntry }): ReactNode {
   const isNarrow = useIsNarrow();
   return (
     <Screen hasFooterDivider={isNarrow} footer={<ResultActions entry={entry} />}>
-      <IllustratedState scene="ballotBox" {...outcome}>
-        <DeliverySummary entry={entry} />
-      </IllustratedState>
+      {/* The wrapper aligns it to the top, or it would jump at each step of the delivery. */}
+      <View>
+        <IllustratedState scene="ballotBox" {...outcome}>
+          <DeliverySummary entry={entry} />
+        </IllustratedState>
+      </View>
     </Screen>
   );
 }
