@@ -15,6 +15,7 @@ from pollpost.auth.session_loader import SessionLoader, create_session_loader
 from pollpost.database import create_database_engine, enable_transactions
 from pollpost.events.channels import Channels, open_channels
 from pollpost.media import MediaStorage
+from pollpost.reports.writer import ReportWriter
 from pollpost.settings import Settings
 from pollpost.task_queue import REDIS_TIMEOUT_SEC, JobDispatcher
 
@@ -30,6 +31,7 @@ class Resources:
     """The same pool without BEGIN and COMMIT round trips, for single-statement hot paths."""
     create_session: async_sessionmaker[AsyncSession]
     session_loader: SessionLoader
+    report_writer: ReportWriter
     redis: Redis
     channels: Channels
     media: MediaStorage
@@ -57,6 +59,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
                 autocommit_engine=autocommit_engine,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
                 session_loader=create_session_loader(autocommit_engine),
+                report_writer=ReportWriter(autocommit_engine),
                 redis=redis,
                 channels=channels,
                 media=MediaStorage(settings.media_directory),

@@ -6,7 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from pollpost.clock import get_current_time
 from pollpost.errors import InvalidInputError
@@ -40,14 +40,15 @@ class FormRules:
 _cached_rules: dict[tuple[UUID, int], FormRules] = {}
 
 
-async def get_form_rules(connection: AsyncConnection, submission: ReportSubmission) -> FormRules:
+async def get_form_rules(engine: AsyncEngine, submission: ReportSubmission) -> FormRules:
     form_id, version = submission.form_id, submission.form_version
     rules = _cached_rules.get((form_id, version))
     if rules is not None and _is_reusable(rules, submission):
         return rules
-    result = await connection.execute(
-        _SELECT_FORM_VERSION, {"form_id": form_id, "version": version}
-    )
+    async with engine.connect() as connection:
+        result = await connection.execute(
+            _SELECT_FORM_VERSION, {"form_id": form_id, "version": version}
+        )
     row = result.first()
     if row is None:
         raise InvalidInputError(

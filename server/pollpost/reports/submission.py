@@ -4,9 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from pollpost.auth.passwords import generate_code
 from pollpost.clock import get_current_time
@@ -16,11 +14,11 @@ from pollpost.reports.form_lookup import FormRules, get_form_rules
 from pollpost.reports.models import Report
 from pollpost.reports.schemas import ReportReceipt, ReportSubmission
 from pollpost.reports.validation import validate_values
+from pollpost.reports.writer import ReportRow
 from pollpost.resources import Resources
 
 GRACE_PERIOD = timedelta(minutes=30)
 
-_INSERT_REPORT = insert(Report).on_conflict_do_nothing(index_elements=[Report.id])
 _SELECT_REPORT = select(Report).where(Report.id == bindparam("id"))
 
 
@@ -28,33 +26,33 @@ async def submit_report(
     resources: Resources, observer_id: UUID, submission: ReportSubmission
 ) -> ReportReceipt:
     """Store the report once. A repeat returns the first receipt."""
+    form = await get_form_rules(resources.autocommit_engine, submission)
+    validation = validate_values(form.definition, submission.values)
+    content = {
+        "form_id": submission.form_id,
+        "form_version": submission.form_version,
+        "station_id": submission.station_id,
+        "answers": validation.answers,
+        "started_at": submission.started_at,
+        "submitted_at": submission.submitted_at,
+    }
+
+    refusal = _check_window(submission, form) or _check_values(validation.errors)
+    if refusal is None:
+        receipt = ReportReceipt(
+            id=submission.id,
+            server_ack=f"{generate_code(4)}-{generate_code(4)}",
+            is_late=submission.submitted_at >= form.closes_at,
+            received_at=get_current_time(),
+        )
+        row = {"observer_id": observer_id, **content, **dict(receipt)}
+        if await _insert_report(resources, row):
+            if form.is_repeatable:
+                publish_incident(resources, receipt.id)
+            return receipt
+
+    # A stored report keeps its receipt even if the window has moved since.
     async with resources.autocommit_engine.connect() as connection:
-        form = await get_form_rules(connection, submission)
-        validation = validate_values(form.definition, submission.values)
-        content = {
-            "form_id": submission.form_id,
-            "form_version": submission.form_version,
-            "station_id": submission.station_id,
-            "answers": validation.answers,
-            "started_at": submission.started_at,
-            "submitted_at": submission.submitted_at,
-        }
-
-        refusal = _check_window(submission, form) or _check_values(validation.errors)
-        if refusal is None:
-            receipt = ReportReceipt(
-                id=submission.id,
-                server_ack=f"{generate_code(4)}-{generate_code(4)}",
-                is_late=submission.submitted_at >= form.closes_at,
-                received_at=get_current_time(),
-            )
-            row = {"observer_id": observer_id, **content, **dict(receipt)}
-            if await _insert_report(connection, row):
-                if form.is_repeatable:
-                    publish_incident(resources, receipt.id)
-                return receipt
-
-        # A stored report keeps its receipt even if the window has moved since.
         stored = (await connection.execute(_SELECT_REPORT, {"id": submission.id})).first()
 
     if stored is None:
@@ -90,13 +88,12 @@ def _check_values(errors: dict[str, str]) -> InvalidInputError | None:
     return InvalidInputError(detail, code="invalid_values")
 
 
-async def _insert_report(connection: AsyncConnection, row: dict[str, object]) -> bool:
+async def _insert_report(resources: Resources, row: ReportRow) -> bool:
     """Return False if the id exists."""
     try:
-        result = await connection.execute(_INSERT_REPORT, row)
+        return await resources.report_writer.insert_report(row)
     except IntegrityError as error:
         # The form and the observer were just read, which leaves the station's foreign key.
         raise InvalidInputError(
             f"No station has stationId {row['station_id']}", code="unknown_station"
         ) from error
-    return result.rowcount == 1
