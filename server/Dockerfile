@@ -7,7 +7,8 @@ RUN poetry install --only main --no-root --compile --no-cache
 COPY alembic.ini ./
 COPY migrations migrations
 COPY pollpost pollpost
-RUN poetry install --only-root
+# The running user cannot write bytecode, so each command would compile the code again.
+RUN poetry install --only-root && python -m compileall -q pollpost
 
 FROM python:3.11-slim
 RUN useradd --uid 1000 --create-home pollpost \

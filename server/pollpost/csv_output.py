@@ -10,7 +10,6 @@ from typing import Any
 
 import aiofiles
 import aiofiles.os
-from fastapi.responses import StreamingResponse
 
 # Excel reads a file without it in the system code page.
 BYTE_ORDER_MARK = "\ufeff"
@@ -61,14 +60,3 @@ async def write_csv_file(chunks: AsyncIterable[str], path: Path) -> None:
         await aiofiles.os.replace(temporary_path, path)
     finally:
         await asyncio.to_thread(temporary_path.unlink, missing_ok=True)
-
-
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
-
-
-def create_csv_response(chunks: AsyncIterable[str], file_name: str) -> CsvResponse:
-    """`file_name` must be ASCII without quotes."""
-    return CsvResponse(
-        chunks, headers={"Content-Disposition": f'attachment; filename="{file_name}"'}
-    )

@@ -13,7 +13,7 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 import filetype
-from fastapi import UploadFile
+from starlette.datastructures import UploadFile
 
 from pollpost.clock import get_current_time
 from pollpost.errors import UnavailableError, UnsupportedMediaTypeError

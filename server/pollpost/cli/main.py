@@ -1,5 +1,6 @@
 """The `pollpost` command."""
 
+import gc
 import json
 from pathlib import Path
 from typing import Annotated
@@ -18,7 +19,9 @@ from pollpost.cli import (
     training,
     watch,
 )
-from pollpost.main import create_app
+
+# Otherwise garbage collection scans every imported module at exit, which takes 0.2 s.
+gc.freeze()
 
 app = typer.Typer(
     help="Run an election observation: import the roster, publish content, export results.",
@@ -46,4 +49,7 @@ for group in (
 @app.command()
 def export_openapi(output: Annotated[Path, typer.Argument(dir_okay=False)]) -> None:
     """Write the API's OpenAPI document. Needs no settings."""
+    # Only this command needs FastAPI and the routes, which take 0.5 s to import.
+    from pollpost.main import create_app
+
     output.write_text(json.dumps(create_app().openapi(), indent=2) + "\n", encoding="utf-8")

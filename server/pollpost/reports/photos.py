@@ -10,7 +10,7 @@ from pollpost.clock import get_current_time
 from pollpost.errors import ConflictError, InvalidInputError, NotFoundError
 from pollpost.reports.definition import parse_definition
 from pollpost.reports.models import Report, ReportFormVersion, ReportPhoto
-from pollpost.reports.schemas import PhotoReceipt, PhotoUpload
+from pollpost.reports.photo_schemas import PhotoReceipt, PhotoUpload
 from pollpost.resources import Resources
 
 PHOTO_MEDIA_TYPE = "image/jpeg"

@@ -8,10 +8,9 @@ from pollpost.body_limits import MEBIBYTE
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.etag import NOT_MODIFIED_RESPONSE, create_etag_response
 from pollpost.reports import photos, queries, submission
+from pollpost.reports.photo_schemas import PhotoReceipt, PhotoUpload
 from pollpost.reports.schemas import (
     FormList,
-    PhotoReceipt,
-    PhotoUpload,
     ReportReceipt,
     ReportSubmission,
 )

@@ -3,10 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from fastapi import UploadFile
 from pydantic import Field, StrictBool, StrictFloat, StrictInt, StrictStr
 
-from pollpost.reports.definition import MAX_FIELD_COUNT, FormField, Identifier, SumCheck
+from pollpost.reports.definition import MAX_FIELD_COUNT, FormField, SumCheck
 from pollpost.schemas import ApiModel, NonNegativeInt32, Timestamp
 
 Answer = StrictInt | StrictBool | StrictStr | list[StrictStr]
@@ -63,15 +62,3 @@ class Form(FormVersion):
 
 class FormList(ApiModel):
     items: list[Form]
-
-
-class PhotoUpload(ApiModel):
-    id: UUID
-    field_id: Identifier
-    taken_at: Timestamp
-    file: UploadFile
-
-
-class PhotoReceipt(ApiModel):
-    id: UUID
-    sha256: str

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Body, Depends, Path, Query
 from fastapi.responses import FileResponse
 
 from pollpost.auth.dependencies import require_any_staff, require_coordinator
-from pollpost.csv_output import CsvResponse, create_csv_response
+from pollpost.csv_responses import CsvResponse, create_csv_response
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.reports import export, forms, photos, queries
 from pollpost.reports.definition import Identifier

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Path, Query
 from pollpost.auth.dependencies import require_coordinator
 from pollpost.auth.schemas import ObserverProfile
 from pollpost.child_processes import run_in_child_process
-from pollpost.csv_output import CsvResponse, create_csv_response
+from pollpost.csv_responses import CsvResponse, create_csv_response
 from pollpost.dependencies import AppResources, DatabaseSession
 from pollpost.events.audience import Audience
 from pollpost.roster import accounts, listing, readiness

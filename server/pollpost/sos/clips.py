@@ -9,8 +9,8 @@ from pollpost.clock import get_current_time
 from pollpost.errors import ConflictError
 from pollpost.events.publishing import publish_alarm_change
 from pollpost.resources import Resources
+from pollpost.sos.clip_schemas import ClipReceipt, ClipUpload
 from pollpost.sos.models import ClipKind, EvidenceClip
-from pollpost.sos.schemas import ClipReceipt, ClipUpload
 from pollpost.sos.service import get_alarm_status, record_contact
 
 MEDIA_TYPES_BY_KIND = {

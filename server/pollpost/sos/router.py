@@ -7,12 +7,11 @@ from pollpost.auth.dependencies import CurrentObserver
 from pollpost.body_limits import MEBIBYTE
 from pollpost.dependencies import AppResources
 from pollpost.sos import clips, service
+from pollpost.sos.clip_schemas import ClipReceipt, ClipUpload
 from pollpost.sos.schemas import (
     AlarmStart,
     AlarmStatus,
     AlarmStop,
-    ClipReceipt,
-    ClipUpload,
     PointUploadResult,
 )
 from pollpost.tracking.schemas import PointBatch

@@ -2,11 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from fastapi import UploadFile
-from pydantic import Field
-
-from pollpost.schemas import MAX_INT32, ApiModel, Timestamp
-from pollpost.sos.models import AlarmResolver, ClipKind
+from pollpost.schemas import ApiModel, Timestamp
+from pollpost.sos.models import AlarmResolver
 from pollpost.tracking.schemas import Point, TrackingState
 
 
@@ -38,16 +35,3 @@ class PointUploadResult(ApiModel):
     alarm: AlarmStatus | None
     """The alarm that the points belong to; for tracking points, the observer's latest alarm."""
     tracking: TrackingState
-
-
-class ClipUpload(ApiModel):
-    id: UUID
-    kind: ClipKind
-    started_at: Timestamp
-    duration_sec: float = Field(ge=0, le=MAX_INT32)
-    file: UploadFile
-
-
-class ClipReceipt(ApiModel):
-    id: UUID
-    sha256: str
