@@ -26,7 +26,7 @@ def decode_text(file_name: str, content: bytes, encoding: str | None) -> tuple[s
     """Return the text and its encoding: `encoding`, else the byte order mark's, else UTF-8."""
     try:
         if encoding:
-            return content.decode(encoding).removeprefix("\ufeff"), encoding
+            return _decode_as(file_name, content, encoding), encoding
         text, used_encoding = webencodings.decode(content, "utf-8", errors="strict")
     except LookupError as error:
         raise InvalidImportError(f"--encoding {encoding!r} is not a text encoding.") from error
@@ -51,6 +51,18 @@ def find_sample_words(cells: Iterable[str]) -> list[str]:
         if not character.isascii()
     }
     return list(dict.fromkeys(words_by_character.values()))[:MAX_SAMPLE_WORD_COUNT]
+
+
+def _decode_as(file_name: str, content: bytes, encoding: str) -> str:
+    """A code page decodes a UTF-8 file too, into wrong letters, so that mistake is refused."""
+    text = content.decode(encoding).removeprefix("\ufeff")
+    utf8_text = content.decode("utf-8-sig", errors="replace")
+    if not content.isascii() and "\ufffd" not in utf8_text and utf8_text != text:
+        raise InvalidImportError(
+            f"{file_name} is valid UTF-8, which --encoding {encoding} would misspell. "
+            f"Omit the option or, if the file really is {encoding}, save it as .xlsx."
+        )
+    return text
 
 
 def _describe_readings(content: bytes) -> list[str]:

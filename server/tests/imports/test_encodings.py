@@ -56,6 +56,16 @@ async def test_wrong_encoding_option_is_refused(resources, encoding):
     assert "--encoding" in error
 
 
+async def test_code_page_option_is_refused_for_a_utf8_file(resources):
+    file = build_station_file("Łódź", "utf-8")
+
+    error = await get_import_error(
+        import_stations(resources, file, ImportOptions(encoding="cp1252"))
+    )
+
+    assert "is valid UTF-8" in error
+
+
 async def test_summary_shows_a_word_for_each_accented_letter(resources):
     file = build_station_file("Escuela José Muñoz y José", "utf-8")
 
