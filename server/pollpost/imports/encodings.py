@@ -1,5 +1,6 @@
 """Decodes a CSV file. A code page is never guessed: most bytes are a letter in several of them."""
 
+import codecs
 import re
 from collections.abc import Iterable
 
@@ -55,14 +56,17 @@ def find_sample_words(cells: Iterable[str]) -> list[str]:
 
 def _decode_as(file_name: str, content: bytes, encoding: str) -> str:
     """A code page decodes a UTF-8 file too, into wrong letters, so that mistake is refused."""
-    text = content.decode(encoding).removeprefix("\ufeff")
-    utf8_text = content.decode("utf-8-sig", errors="replace")
-    if not content.isascii() and "\ufffd" not in utf8_text and utf8_text != text:
+    is_utf8 = not content.isascii() and _is_decodable(content, "utf-8")
+    if is_utf8 and not codecs.lookup(encoding).name.startswith("utf-8"):
         raise InvalidImportError(
             f"{file_name} is valid UTF-8, which --encoding {encoding} would misspell. "
             f"Omit the option or, if the file really is {encoding}, save it as .xlsx."
         )
-    return text
+    return content.decode(encoding).removeprefix("\ufeff")
+
+
+def _is_decodable(content: bytes, encoding: str) -> bool:
+    return "\ufffd" not in content.decode(encoding, errors="replace")
 
 
 def _describe_readings(content: bytes) -> list[str]:
@@ -73,5 +77,5 @@ def _describe_readings(content: bytes) -> list[str]:
     return [
         f"  --encoding {code_page} ({name}): {sample.decode(code_page)}"
         for code_page, name in CODE_PAGES.items()
-        if "\ufffd" not in content.decode(code_page, errors="replace")
+        if _is_decodable(content, code_page)
     ]
