@@ -1,3 +1,4 @@
+import { requestAccess } from "@/lib/permissions/access";
 import { fillForm, publishForm, sendReport, startWithForm } from "@tests/support/reports";
 import { getInstantAt, getTimeAt } from "@tests/support/scenario";
 import { MINUTE_MS } from "@tests/support/sos";
@@ -100,6 +101,18 @@ test("reminders follow the language", async () => {
   await scenario.phone.waitForIdle();
 
   expect(listScheduled(scenario)[0].body).toMatch(/^Ce rapport ferme à 12:00/);
+});
+
+test("reminders are scheduled again once notifications are allowed", async () => {
+  const scenario = await startWithForm();
+  scenario.phone.setPermissions({ notifications: "missing" });
+  await scenario.launch();
+  const schedule = jest.spyOn(scenario.observer.services.notifications, "schedule");
+
+  await requestAccess(scenario.observer, "notifications");
+  await scenario.phone.waitForIdle();
+
+  expect(schedule).toHaveBeenCalledWith(expect.anything(), getTimeAt("11:50"));
 });
 
 test("signing out cancels the reminders", async () => {

@@ -4,8 +4,6 @@ import type { Feature, ObserverContext } from "@/lib/observer/context";
 import { pullResource } from "@/lib/observer/pulls";
 
 const ROW_ID = 1;
-/** A response that took longer, perhaps while the app was suspended, carries a stale time. */
-const MAX_ROUND_TRIP_MS = 60_000;
 
 /** The observer, station, shifts, schedule, partner, time zone, team phone and package. */
 export type Assignment = Schemas["Assignment"];
@@ -19,13 +17,11 @@ export function getAssignment(context: ObserverContext): Assignment | null {
 async function requestAssignment({
   api,
   serverClock,
-  services: { clock },
 }: ObserverContext): Promise<{ data?: Assignment; response: Response }> {
-  const requestedAt = clock.getTime();
+  const requestedAt = serverClock.getTime();
   const result = await api.client.GET("/me");
   const serverTime = Date.parse(result.data?.serverTime ?? "");
-  const isFresh = Math.abs(clock.getTime() - requestedAt) <= MAX_ROUND_TRIP_MS;
-  if (isFresh && Number.isFinite(serverTime)) serverClock.setServerTime(serverTime);
+  if (Number.isFinite(serverTime)) serverClock.correctTime(serverTime, requestedAt);
   return result;
 }
 

@@ -13,7 +13,7 @@ async function launchClock(phone) {
 async function createTestClock() {
   const phone = await createPhoneWithoutServer();
   const serverClock = await launchClock(phone);
-  serverClock.setServerTime(SERVER_TIME);
+  serverClock.correctTime(SERVER_TIME, serverClock.getTime());
   return { phone, serverClock };
 }
 
@@ -39,4 +39,15 @@ test("setting the phone's clock back does not turn back the time", async () => {
   phone.set({ clockSkewMs: -2 * HOUR_MS });
 
   expect(serverClock.getTime()).toBe(SERVER_TIME);
+});
+
+test.each([
+  ["slow", -HOUR_MS],
+  ["fast", HOUR_MS],
+])("a clock that is an hour %s takes the server's time", async (_name, errorMs) => {
+  const { serverClock } = await createTestClock();
+
+  serverClock.correctTime(SERVER_TIME - errorMs, SERVER_TIME);
+
+  expect(serverClock.getTime()).toBe(SERVER_TIME - errorMs);
 });

@@ -12,7 +12,11 @@ export interface ServerClock {
   getTime(): number;
   /** Converts a timestamp of the phone's own clock, such as a file's or a location fix's. */
   convertDeviceTime(deviceTime: number): number;
-  setServerTime(serverTime: number): void;
+  /**
+   * Takes the `serverTime` of a response that has just arrived. `requestedAt` is what `getTime`
+   * returned before the request.
+   */
+  correctTime(serverTime: number, requestedAt: number): void;
 }
 
 export function createServerClock(clock: DeviceClock, database: Database): ServerClock {
@@ -45,12 +49,19 @@ export function createServerClock(clock: DeviceClock, database: Database): Serve
     return offsetMs;
   }
 
-  return {
-    getTime: () => getOffset() + clock.getTime(),
-    convertDeviceTime: (deviceTime) => getOffset() + deviceTime,
-    setServerTime(serverTime) {
-      lastSkewMs = clock.getTime() - clock.getMonotonicTime();
-      setOffset(serverTime - clock.getTime());
-    },
-  };
+  function getTime(): number {
+    return getOffset() + clock.getTime();
+  }
+
+  /**
+   * The server read its clock between the request and now, so only a `serverTime` outside that
+   * period shows an error. A slow response then cannot set a correct clock back.
+   */
+  function correctTime(serverTime: number, requestedAt: number): void {
+    const lagMs = Math.max(0, serverTime - getTime());
+    const leadMs = Math.max(0, requestedAt - serverTime);
+    setOffset(offsetMs + lagMs - leadMs);
+  }
+
+  return { getTime, convertDeviceTime: (deviceTime) => getOffset() + deviceTime, correctTime };
 }

@@ -4,6 +4,7 @@ import { getFormatters } from "@/lib/i18n/formatters";
 import { i18n } from "@/lib/i18n/i18n";
 import { runDetached } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
+import { getAccess, getAccessStore } from "@/lib/permissions/access";
 import { listReports } from "@/lib/reports/storage";
 import { createSerialRunner } from "@/lib/serialRunner";
 
@@ -73,8 +74,8 @@ async function replaceSchedule(
 }
 
 /**
- * Keeps the phone's scheduled reminders in step with the forms, the reports, the clock offset and
- * the language. Returns the function that cancels them all.
+ * Keeps the phone's scheduled reminders in step with the forms, the reports, the clock offset,
+ * the permission and the language. Returns the function that cancels them all.
  */
 export function startReminders(context: ObserverContext): () => void {
   let isStopped = false;
@@ -82,7 +83,8 @@ export function startReminders(context: ObserverContext): () => void {
 
   const applySchedule = createSerialRunner(async () => {
     const schedule = isStopped ? { upcoming: [], dueIds: [] } : buildSchedule(context);
-    const json = JSON.stringify(schedule);
+    // iOS can refuse a reminder that is scheduled before notifications are allowed.
+    const json = JSON.stringify([schedule, getAccess(context)?.notifications]);
     if (json === appliedJson) return;
     appliedJson = undefined;
     await replaceSchedule(context.services.notifications, schedule);
@@ -93,7 +95,8 @@ export function startReminders(context: ObserverContext): () => void {
     runDetached("Scheduling reminders", applySchedule());
   }
 
-  const unsubscribe = context.changes.subscribe((topics) => {
+  const unsubscribeFromAccess = getAccessStore(context).subscribe(updateReminders);
+  const unsubscribeFromChanges = context.changes.subscribe((topics) => {
     if (topics.has("reports") || topics.has("assignment")) updateReminders();
   });
   i18n.on("languageChanged", updateReminders);
@@ -101,7 +104,8 @@ export function startReminders(context: ObserverContext): () => void {
 
   return () => {
     isStopped = true;
-    unsubscribe();
+    unsubscribeFromAccess();
+    unsubscribeFromChanges();
     i18n.off("languageChanged", updateReminders);
     updateReminders();
   };
