@@ -1,5 +1,6 @@
 import logins from "@dev/logins.json";
 import { insertMessages } from "@tests/support/messages";
+import { holdResponses } from "@tests/support/network";
 import { getInstantAt, startScenario } from "@tests/support/scenario";
 
 const getStatus = ({ observer }) => observer.synchronizer.store.getState().status;
@@ -47,19 +48,39 @@ test("a connected network that reaches no server counts as offline", async () =>
 
 test("a response that waited while the app was suspended does not set the clock", async () => {
   const scenario = await startScenario();
-  const { phone } = scenario;
   await scenario.signIn();
-  let deliverResponse;
-  const delivery = new Promise((resolve) => (deliverResponse = resolve));
-  phone.network.intercept((_request, forward) =>
-    forward().then((response) => delivery.then(() => response)),
-  );
-  const sync = scenario.observer.sync();
-  phone.lock();
-  await phone.advance(2 * 60 * 60 * 1000);
+  const releaseResponses = holdResponses(scenario);
+  void scenario.observer.sync();
+  scenario.phone.lock();
+  await scenario.phone.advance(2 * 60 * 60 * 1000);
 
-  deliverResponse();
-  await sync;
+  await releaseResponses();
 
   expect(scenario.observer.serverClock.getTime()).toBe(scenario.getTime());
+});
+
+test("a slow response does not set a correct clock back", async () => {
+  const scenario = await startScenario();
+  await scenario.signIn();
+  const releaseResponses = holdResponses(scenario);
+  void scenario.observer.sync();
+  await scenario.phone.advance(25_000);
+
+  await releaseResponses();
+
+  expect(scenario.observer.serverClock.getTime()).toBe(scenario.getTime());
+});
+
+test("a sync that hangs on a locked Android phone does not block the next", async () => {
+  const scenario = await startScenario();
+  await scenario.signIn();
+  scenario.phone.network.injectFault("GET /me", "hangRequest");
+  void scenario.observer.sync();
+  scenario.phone.lock();
+  await scenario.phone.advance(60_000);
+
+  void scenario.observer.sync();
+  await scenario.phone.waitForIdle();
+
+  expect(getStatus(scenario)).toBe("idle");
 });

@@ -45,14 +45,13 @@ export function createSynchronizer(
     }, delayMs);
   }
 
-  const sync = createSerialRunner(async () => {
-    const { authorization, outbox, api } = getContext();
+  const runSteps = createSerialRunner(async () => {
+    const { authorization, outbox } = getContext();
     cancelTimer?.();
     if (!authorization.getState().isAuthorized) return;
 
     const hadFailed = store.getState().status === "failed";
     store.setState({ status: "running" });
-    api.abortExpiredRequests();
     void outbox.drain();
     const results = await Promise.all(Object.entries(steps).map(runStep));
     const hasSucceeded = results.every(Boolean);
@@ -60,6 +59,12 @@ export function createSynchronizer(
     scheduleSync(hasSucceeded ? SYNC_INTERVAL_MS : FAILED_SYNC_INTERVAL_MS);
     if (hadFailed && hasSucceeded) runDetached("Retrying the outbox", outbox.retryQueued());
   });
+
+  function sync(): Promise<void> {
+    // A locked phone fires no timeout, so a hung request would hold up every later sync.
+    getContext().api.abortExpiredRequests();
+    return runSteps();
+  }
 
   function refresh(): Promise<void> {
     runDetached("Retrying the outbox", getContext().outbox.retryQueued());
