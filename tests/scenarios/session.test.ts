@@ -35,6 +35,20 @@ describe("signing in", () => {
     expect(scenario.runtime.settings.store.getState().teamPhone).toBe("+12025550100");
   });
 
+  test("a sign-in with storage full is stored at the first sync with free space", async () => {
+    const scenario = await startSignedIn();
+    await scenario.runtime.session.signOut();
+    scenario.phone.set({ isStorageFull: true });
+    await scenario.signIn();
+    expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("the settings"));
+    scenario.phone.set({ isStorageFull: false });
+    await scenario.observer.sync();
+
+    await scenario.launch();
+
+    expect(getStatus(scenario)).toBe("signedIn");
+  });
+
   test("a captive portal is reported as offline", async () => {
     const scenario = await startScenario();
     const { observerCode: login, password } = scenario.account;

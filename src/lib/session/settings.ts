@@ -27,11 +27,14 @@ const DEFAULT_VALUES: SettingValues = {
 export interface Settings {
   store: StoreApi<SettingValues>;
   load(): Promise<void>;
+  /** If storage refuses `values`, memory holds them, and the next call stores them too. */
   update(values: Partial<SettingValues>): Promise<void>;
 }
 
 export function createSettings(storage: KeyValueStorage): Settings {
   const store = createStore<SettingValues>(() => DEFAULT_VALUES);
+  let isStored = true;
+
   return {
     store,
     async load() {
@@ -39,9 +42,11 @@ export function createSettings(storage: KeyValueStorage): Settings {
     },
     async update(values) {
       const updatedValues = { ...store.getState(), ...values };
-      if (shallow(updatedValues, store.getState())) return;
+      if (isStored && shallow(updatedValues, store.getState())) return;
       store.setState(updatedValues);
+      isStored = false;
       await storage.setItem(STORAGE_KEY, JSON.stringify(updatedValues));
+      isStored = true;
     },
   };
 }

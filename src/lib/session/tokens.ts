@@ -3,7 +3,7 @@ import { ApiError, isRequestError } from "@/lib/api/errors";
 import { readData } from "@/lib/api/responses";
 import { hasElapsed } from "@/lib/clock/elapsed";
 import type { DeviceServices } from "@/lib/device/services";
-import { logFailure } from "@/lib/log";
+import { logError } from "@/lib/log";
 import type { ObserverContext } from "@/lib/observer/context";
 
 const TOKEN_KEY = "sessionToken";
@@ -20,7 +20,7 @@ interface StoredToken {
 export interface Tokens {
   /** Rejects while secure storage is unreadable, which says nothing about the session. */
   read(observerId: string): Promise<string | null>;
-  /** If storage refuses the token, it still works until the app restarts. */
+  /** If storage refuses the token, memory holds it, and `refreshIfDue` stores it again. */
   write(observerId: string, token: string): Promise<void>;
   delete(): Promise<void>;
   refreshIfDue(context: ObserverContext): Promise<void>;
@@ -33,6 +33,7 @@ export interface Tokens {
 export function createTokens(services: DeviceServices): Tokens {
   const { secureStorage, clock } = services;
   let cached: StoredToken | null | undefined;
+  let isWriteRefused = false;
 
   async function load(): Promise<StoredToken | null> {
     if (cached !== undefined) return cached;
@@ -42,9 +43,19 @@ export function createTokens(services: DeviceServices): Tokens {
     return cached ?? null;
   }
 
-  async function write(observerId: string, token: string): Promise<void> {
+  async function storeCached(): Promise<void> {
+    try {
+      await secureStorage.setItem(TOKEN_KEY, JSON.stringify(cached));
+      isWriteRefused = false;
+    } catch (error) {
+      logError("Storing the token", error);
+      isWriteRefused = true;
+    }
+  }
+
+  function write(observerId: string, token: string): Promise<void> {
     cached = { observerId, token, issuedAt: clock.getTime() };
-    await logFailure("Storing the token", secureStorage.setItem(TOKEN_KEY, JSON.stringify(cached)));
+    return storeCached();
   }
 
   async function deleteToken(): Promise<void> {
@@ -60,6 +71,7 @@ export function createTokens(services: DeviceServices): Tokens {
     write,
     delete: deleteToken,
     async refreshIfDue({ observerId, api, authorization }) {
+      if (cached && isWriteRefused) await storeCached();
       if (!cached || !hasElapsed(cached.issuedAt, clock.getTime(), REFRESH_INTERVAL_MS)) return;
       const { token } = await readData(api.client.POST("/auth/refresh"));
       if (authorization.getState().isAuthorized) await write(observerId, token);
