@@ -1,4 +1,5 @@
 import { cancelAlarm, stopAlarm } from "@/lib/sos/alarm";
+import { holdResponses } from "@tests/support/network";
 import { getInstantAt, getTimeAt, startScenario, waitUntil } from "@tests/support/scenario";
 import {
   getAudibleSec,
@@ -41,6 +42,19 @@ describe("the cancel bar", () => {
     expect(listRequests(scenario, /\/sos/)).toEqual([]);
     expect(listAudioFiles(scenario)).toEqual([]);
     expect(scenario.phone.state.getState().locationTask).toBeNull();
+  });
+
+  test("a slow sync that ends within the bar does not shorten it", async () => {
+    const scenario = await startWithoutEvents();
+    const releaseResponses = holdResponses(scenario);
+    void scenario.observer.sync();
+    await scenario.phone.advance(8 * SECOND_MS);
+    await startArming(scenario);
+
+    await releaseResponses();
+    await scenario.phone.advance(2 * SECOND_MS);
+
+    expect(getPhoneAlarm(scenario).state).toBe("arming");
   });
 
   test("Cancel after the bar changes nothing", async () => {
@@ -187,6 +201,20 @@ describe("points", () => {
     const { alarm, points } = await getEvidence(scenario.server);
     expect(new Date(alarm.startedAt).toISOString()).toBe(getInstantAt("11:10"));
     expect(new Date(points[0].capturedAt).toISOString()).toBe(getInstantAt("11:10:01"));
+  });
+
+  test("the retry of an older point does not replace the last location sent", async () => {
+    const scenario = await startWithoutEvents();
+    await startAlarm(scenario);
+    scenario.phone.network.injectFault(/points$/, "hangRequest", 2);
+    await scenario.phone.advance(30 * SECOND_MS);
+
+    scenario.phone.set({ hasGpsSignal: false });
+    await scenario.phone.advance(15 * SECOND_MS);
+
+    const { points } = await getEvidence(scenario.server);
+    expect(points).toHaveLength(3);
+    expect(getPhoneAlarm(scenario).lastSentPoint.id).toBe(points.at(-1).id);
   });
 
   test("S9: points go out every 15 s while 20 clips wait on a slow link", async () => {

@@ -235,6 +235,23 @@ describe("full storage", () => {
     expect(scenario.takeLoggedErrors()).toContainEqual(expect.stringContaining("Sync step"));
   });
 
+  test("an alarm whose row was stored and whose request was not is sent after a kill", async () => {
+    const scenario = await startWithoutEvents();
+    // A nearly full volume can take the update of one page, and refuse an indexed insert.
+    jest.spyOn(scenario.observer.outbox, "enqueue").mockImplementation(() => {
+      throw new Error("SQLITE_FULL");
+    });
+    scenario.phone.set({ networkMode: "offline" });
+    await startAlarm(scenario);
+    expect(scenario.takeLoggedErrors()).toEqual([expect.stringContaining("alarm-start")]);
+    scenario.phone.kill();
+    scenario.phone.set({ networkMode: "online" });
+
+    await scenario.launch();
+
+    expect(await listOpenAlarms(scenario.server)).toHaveLength(1);
+  });
+
   test("audio recorded before the storage filled uploads once there is free space", async () => {
     const scenario = await startWithoutEvents();
     await startAlarm(scenario);

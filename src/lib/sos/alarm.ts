@@ -41,11 +41,21 @@ function createDuePoint(
   return { point: createPoint(context, fix), slotAt };
 }
 
+function enqueueStart(context: ObserverContext, { id, startedAt }: Alarm, point?: Point): void {
+  const payload = { id, startedAt: new Date(startedAt).toISOString(), point };
+  getAlarmQueue(context).enqueue(alarmStartHandler, { id, payload });
+}
+
+/** A start request that full storage left in memory ends with its process, so it is queued again. */
+export function resumeAlarm(context: ObserverContext): void {
+  const alarm = getRunningAlarm(context);
+  if (alarm && isActivated(alarm) && alarm.acknowledgedAt === null) enqueueStart(context, alarm);
+}
+
 function activateAlarm(context: ObserverContext, alarm: Alarm): void {
   const { id } = alarm;
   const first = createDuePoint(context, alarm);
-  const payload = { id, startedAt: new Date(alarm.startedAt).toISOString(), point: first?.point };
-  getAlarmQueue(context).enqueue(alarmStartHandler, { id, payload });
+  enqueueStart(context, alarm, first?.point);
   const activatedAt = context.serverClock.getTime();
   updateAlarm(context, id, { state: "active", activatedAt, lastSlotAt: first?.slotAt ?? null });
 }

@@ -6,7 +6,7 @@ import { POINT_BATCH_SIZE } from "@/lib/tracking/trackingPoints";
 import { applyTrackingSession } from "@/lib/tracking/trackingState";
 
 import { getAlarmStore, updateAlarm } from "./alarmState";
-import { getStatusChanges } from "./rules";
+import { getSentPointChanges, getStatusChanges } from "./rules";
 
 /*
  * These handlers apply each response in `send`, not in `storeResponse`: with storage full, the
@@ -26,7 +26,7 @@ function applyAlarmStatus(
   const now = context.serverClock.getTime();
   updateAlarm(context, alarm.id, {
     ...getStatusChanges(alarm, status, now),
-    ...(sentPoint && { lastSentPoint: sentPoint, lastSentAt: now }),
+    ...(sentPoint && getSentPointChanges(alarm, sentPoint, now)),
   });
 }
 

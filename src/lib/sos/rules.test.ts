@@ -1,4 +1,11 @@
-import { type Alarm, createAlarm, getStatusChanges, isActivationDue, needsSms } from "./rules";
+import {
+  type Alarm,
+  createAlarm,
+  getSentPointChanges,
+  getStatusChanges,
+  isActivationDue,
+  needsSms,
+} from "./rules";
 
 const ARMING = createAlarm("alarm", 0);
 const ACTIVE: Alarm = { ...ARMING, state: "active", activatedAt: 3_000 };
@@ -57,4 +64,17 @@ describe("the server's status", () => {
     const changes = getStatusChanges({ ...ACTIVE, state: "resolved" }, activeStatus, 9_000);
     expect(changes).not.toHaveProperty("state");
   });
+});
+
+test("a sent point replaces one that a fast clock dated in the future", () => {
+  const createPoint = (time) => ({
+    id: "p",
+    lat: 1,
+    lng: 2,
+    capturedAt: new Date(time).toISOString(),
+  });
+  const alarm = { ...ACKNOWLEDGED, lastSentPoint: createPoint(3_600_000) };
+  const point = createPoint(20_000);
+
+  expect(getSentPointChanges(alarm, point, 21_000).lastSentPoint).toBe(point);
 });

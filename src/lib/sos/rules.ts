@@ -70,3 +70,15 @@ export function getStatusChanges(
   if (status.state === "active") return { acknowledgedAt, state: "active" };
   return { acknowledgedAt, state: "resolved", endedAt: now, resolvedBy: status.resolvedBy };
 }
+
+/** Returns what a delivered `point` changes in `alarm`. A retry can deliver it after a newer one. */
+export function getSentPointChanges(
+  { lastSentPoint }: Alarm,
+  point: Schemas["Point"],
+  now: number,
+): Partial<Alarm> {
+  const lastCapturedAt = lastSentPoint ? Date.parse(lastSentPoint.capturedAt) : -Infinity;
+  // A time in the future came from a fast clock that has been corrected since.
+  const isSuperseded = Date.parse(point.capturedAt) < lastCapturedAt && lastCapturedAt <= now;
+  return isSuperseded ? {} : { lastSentPoint: point, lastSentAt: now };
+}

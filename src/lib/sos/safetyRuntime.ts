@@ -19,7 +19,7 @@ import {
   isTrackingOn,
 } from "@/lib/tracking/trackingState";
 
-import { abandonAlarm } from "./alarm";
+import { abandonAlarm, resumeAlarm } from "./alarm";
 import { getAlarmStore, getRunningAlarm } from "./alarmState";
 import { type Capture, processAlarmTick } from "./alarmTick";
 import { createAudioCapture } from "./audioCapture";
@@ -149,6 +149,7 @@ export function startSafetyRuntime(context: ObserverContext): SafetyRuntime {
     await updateOpenAppNotification(context, capture.location.store.getState());
   }
 
+  resumeAlarm(context);
   requestTick();
   return { ...capture, isAlarmRunning: () => hasAlarmWork(context), processTick, stop };
 }
