@@ -1,4 +1,6 @@
 import { abandonReport } from "@/lib/reports/delivery";
+import { listEntries } from "@/lib/reports/entries";
+import { getOverview } from "@/lib/reports/overview";
 import { createField, TURNOUT_FIELDS } from "@tests/support/formFixtures";
 import {
   createErrorResponse,
@@ -123,6 +125,30 @@ describe("starting again", () => {
     await scenario.launch();
 
     expect([firstStates, listStates(scenario)]).toEqual([["open"], ["open"]]);
+  });
+});
+
+describe("a draft whose form was sent from a borrowed phone", () => {
+  async function getOverviewAt(clockTime) {
+    const scenario = await startWithForm();
+    fillForm(scenario, { voted: "412" });
+    const { formId, formVersion, stationId } = getFirstEntry(scenario).report;
+    const times = { startedAt: getInstantAt("11:10"), submittedAt: getInstantAt("11:10") };
+    const values = { voted: 412, sealed: true };
+    await scenario.observer.api.client.POST("/reports", {
+      body: { id: crypto.randomUUID(), formId, formVersion, stationId, values, ...times },
+    });
+    await scenario.observer.sync();
+    await scenario.advanceTo(clockTime);
+    return getOverview(listEntries(scenario.observer), scenario.getTime());
+  }
+
+  test("is not the next report", async () => {
+    expect((await getOverviewAt("11:11")).next).toBeNull();
+  });
+
+  test("does not make the form count as missed", async () => {
+    expect(await getOverviewAt("12:00")).toMatchObject({ sentCount: 1, missedCount: 0 });
   });
 });
 

@@ -40,12 +40,23 @@ function listActionable(entries: ReportEntry[], now: number): DueEntry[] {
     .sort((left, right) => left.entry.form.closesAt - right.entry.form.closesAt);
 }
 
-/** Summarises `entries`, which are in the order in which their forms open. */
-export function getOverview(entries: ReportEntry[], now: number): Overview {
+function isReceived(entry: ReportEntry): boolean {
+  return entry.kind === "submitted" && entry.report.serverAck !== null;
+}
+
+/** True for the draft of a timed form that another phone has sent. It is neither due nor missed. */
+function isSuperseded({ kind, form }: ReportEntry, entries: ReportEntry[]): boolean {
+  if (kind !== "draft" || form.isRepeatable) return false;
+  return entries.some((other) => other.form.id === form.id && isReceived(other));
+}
+
+/** Summarises `allEntries`, which are in the order in which their forms open. */
+export function getOverview(allEntries: ReportEntry[], now: number): Overview {
+  const entries = allEntries.filter((entry) => !isSuperseded(entry, allEntries));
   const filterByState = (candidates: ReportEntry[], ...states: EntryState[]): ReportEntry[] =>
     candidates.filter((entry) => states.includes(getEntryState(entry, now)));
   const timed = entries.filter(({ form }) => !form.isRepeatable);
-  const sent = timed.filter((entry) => entry.kind === "submitted" && entry.report.serverAck);
+  const sent = timed.filter(isReceived);
   const [firstDue, ...otherDue] = listActionable(timed, now);
   const [upcoming] = filterByState(timed, "upcoming");
   return {
