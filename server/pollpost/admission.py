@@ -26,7 +26,7 @@ class OverloadError(HTTPException):
     """An HTTPException, because FastAPI turns any other error from `receive` into a 400."""
 
     def __init__(self) -> None:
-        detail = f"The request waited {MAX_WAIT_SEC} s for its turn; retry later"
+        detail = f"The request waited {MAX_WAIT_SEC} s for a slot; retry later"
         super().__init__(HTTPStatus.SERVICE_UNAVAILABLE, detail)
 
 
@@ -66,7 +66,7 @@ class AdmissionMiddleware:
         slot = Slot(semaphore)
         is_responding = False
 
-        async def receive_in_turn() -> Message:
+        async def receive_and_acquire() -> Message:
             slot.release()
             message = await receive()
             if not is_responding:
@@ -83,7 +83,7 @@ class AdmissionMiddleware:
             # A request with a body takes its slot when the first part of the body has arrived.
             if scope["method"] == "GET":
                 await slot.acquire()
-            await self.app(scope, receive_in_turn, release_and_send)
+            await self.app(scope, receive_and_acquire, release_and_send)
         except OverloadError as error:
             response = create_http_error_response(error)
             await response(scope, receive, send)

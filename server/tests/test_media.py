@@ -5,6 +5,7 @@ import pytest
 
 from pollpost.clock import get_current_time
 from pollpost.media import ABANDONED_FILE_AGE, MediaStorage
+from tests.media_files import list_files
 from tests.reports.factories import JPEG_BYTES
 
 
@@ -13,10 +14,6 @@ async def generate_chunks(*chunks, error=None):
         yield chunk
     if error:
         raise error
-
-
-def list_files(directory):
-    return [path for path in directory.rglob("*") if path.is_file()]
 
 
 @pytest.fixture

@@ -14,14 +14,13 @@ from pollpost.roster.models import Observer, ObserverStatus
 @dataclass(frozen=True)
 class SessionOwner:
     observer_id: UUID
-    station_id: UUID
     status: ObserverStatus
 
 
 SessionLoader = DataLoader[UUID, SessionOwner | None]
 
 _SELECT_OWNERS = (
-    select(ObserverSession.id, ObserverSession.observer_id, Observer.station_id, Observer.status)
+    select(ObserverSession.id, ObserverSession.observer_id, Observer.status)
     .join(Observer, ObserverSession.observer_id == Observer.id)
     .where(ObserverSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
 )
@@ -31,7 +30,7 @@ def create_session_loader(engine: AsyncEngine) -> SessionLoader:
     async def find_owners(session_ids: list[UUID]) -> list[SessionOwner | None]:
         async with engine.connect() as connection:
             rows = await connection.execute(_SELECT_OWNERS, {"session_ids": session_ids})
-        owners = {row.id: SessionOwner(row.observer_id, row.station_id, row.status) for row in rows}
+        owners = {row.id: SessionOwner(row.observer_id, row.status) for row in rows}
         return [owners.get(session_id) for session_id in session_ids]
 
     # Without a cache, signing out and disabling take effect on the next request.

@@ -32,7 +32,6 @@ from pollpost.settings import Settings
 class AuthenticatedObserver:
     id: UUID
     session_id: UUID
-    station_id: UUID
 
 
 class AccountDisabledError(UnauthorizedError):
@@ -60,9 +59,7 @@ async def authenticate_observer(resources: Resources, token: str) -> Authenticat
         raise UnauthorizedError("The session has ended")
     if owner.status is ObserverStatus.DISABLED:
         raise AccountDisabledError
-    return AuthenticatedObserver(
-        id=owner.observer_id, session_id=session_id, station_id=owner.station_id
-    )
+    return AuthenticatedObserver(id=owner.observer_id, session_id=session_id)
 
 
 async def refresh_session(session: AsyncSession, settings: Settings, session_id: UUID) -> str:

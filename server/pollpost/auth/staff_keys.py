@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -27,7 +26,6 @@ MAX_NAME_LENGTH = 100
 
 @dataclass(frozen=True)
 class AuthenticatedStaff:
-    id: UUID
     name: str
     role: StaffRole
 
@@ -71,7 +69,7 @@ async def authenticate_staff(
     """Raise `UnauthorizedError` for an unknown key and `ForbiddenError` for another role."""
     async with resources.autocommit_engine.connect() as connection:
         result = await connection.execute(
-            select(StaffKey.id, StaffKey.name, StaffKey.role).where(
+            select(StaffKey.name, StaffKey.role).where(
                 StaffKey.key_hash == hash_secret(key), StaffKey.revoked_at.is_(None)
             )
         )
@@ -80,4 +78,4 @@ async def authenticate_staff(
         raise UnauthorizedError("The staff key is unknown or revoked")
     if row.role not in roles:
         raise ForbiddenError(f"The key's role is {row.role}; expected {' or '.join(roles)}")
-    return AuthenticatedStaff(id=row.id, name=row.name, role=row.role)
+    return AuthenticatedStaff(name=row.name, role=row.role)

@@ -8,6 +8,7 @@ from typing import Annotated
 import typer
 
 from pollpost.cli import (
+    forms,
     imports,
     messages,
     packages,
@@ -36,6 +37,7 @@ for group in (
     roster,
     packages,
     staff_keys,
+    forms,
     reports,
     training,
     messages,

@@ -42,7 +42,7 @@ def resolve_alarm(
 ) -> None:
     """Remove an alarm from the open list, and end recording on the phone."""
 
-    async def resolve(resources: Resources) -> None:
+    async def store_resolution(resources: Resources) -> None:
         async with resources.create_session() as session:
             full_id = await staff_service.get_alarm_id_by_prefix(session, alarm_id)
             await staff_service.resolve_alarm(
@@ -50,7 +50,7 @@ def resolve_alarm(
             )
         typer.echo(f"Alarm {full_id} is resolved.")
 
-    run_command(resolve)
+    run_command(store_resolution)
 
 
 @app.command()

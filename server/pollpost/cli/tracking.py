@@ -75,8 +75,8 @@ def switch_tracking(
                 resources, session, get_operator_name(), switch
             )
         time_zone = resources.settings.election_time_zone
-        until = f" until {format_time(result.ends_at, time_zone)}" if result.ends_at else ""
-        typer.echo(f"Tracking is {state}{until} (observers: {result.observer_count}).")
+        end_phrase = f" until {format_time(result.ends_at, time_zone)}" if result.ends_at else ""
+        typer.echo(f"Tracking is {state}{end_phrase} (observers: {result.observer_count}).")
 
     run_command(apply_switch)
 

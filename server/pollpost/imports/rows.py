@@ -9,11 +9,13 @@ from typing import Generic, TypeVar
 from pydantic import BaseModel, ValidationError
 
 from pollpost.imports.cells import CellFormats, clean_text
+from pollpost.imports.csv_files import read_csv_table
 from pollpost.imports.encodings import find_sample_words
 from pollpost.imports.errors import ImportProblems, InvalidImportError
 from pollpost.imports.headers import Header, find_header
 from pollpost.imports.schemas import ImportOptions, ImportSource
-from pollpost.imports.tables import SourceFile, Table, read_tables
+from pollpost.imports.tables import SourceFile, Table, check_file_size
+from pollpost.imports.workbooks import read_workbook_tables
 from pollpost.progress import ProgressCallback
 from pollpost.roster.phones import get_phone_region
 from pollpost.settings import Settings
@@ -45,7 +47,7 @@ async def parse_file(
         phone_region=options.phone_region or get_phone_region(settings.team_phone),
         date_order=options.date_order,
     )
-    tables = await asyncio.to_thread(read_tables, file, options.encoding)
+    tables = await asyncio.to_thread(_read_tables, file, options.encoding)
     fields = row_model.model_fields
     header = find_header(
         _select_sheet(tables, options.sheet),
@@ -67,6 +69,13 @@ def find_duplicate_rows(
         if key is not None and first_row_numbers.setdefault(key, row_number) != row_number:
             duplicates.append((row_number, first_row_numbers[key]))
     return duplicates
+
+
+def _read_tables(file: SourceFile, encoding: str | None) -> list[Table]:
+    check_file_size(file)
+    if file.name.lower().endswith(".xlsx"):
+        return read_workbook_tables(file)
+    return [read_csv_table(file, encoding)]
 
 
 def _select_sheet(tables: list[Table], sheet_name: str | None) -> list[Table]:

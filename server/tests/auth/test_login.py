@@ -10,16 +10,13 @@ from pollpost.clock import get_current_time
 from pollpost.roster.accounts import reset_password
 from pollpost.roster.models import Observer, ObserverStatus
 from tests.factories import PASSWORD, create_observer
+from tests.responses import get_error
 
 CLIENT_ADDRESS = "127.0.0.1"
 
 
 async def post_login(client, login, password=PASSWORD):
     return await client.post("/auth/login", json={"login": login, "password": password})
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def record_attempts(session, login, attempt_count=LOGIN_THROTTLE.max_attempt_count):
@@ -109,13 +106,13 @@ async def test_attempt_past_the_limit_is_refused_even_with_the_correct_password(
     assert get_error(response) == (429, "too_many_attempts")
 
 
-async def test_throttle_spares_other_logins_at_the_same_address(client, observer, session):
+async def test_throttle_does_not_affect_other_logins_at_the_same_address(client, observer, session):
     await record_attempts(session, "OTHER222")
 
     assert (await post_login(client, observer.observer_code)).status_code == 200
 
 
-async def test_throttle_spares_the_same_login_at_another_address(app, observer, session):
+async def test_throttle_does_not_affect_the_same_login_at_another_address(app, observer, session):
     await record_attempts(session, observer.observer_code)
     transport = httpx.ASGITransport(app, client=("192.0.2.7", 1234))
 

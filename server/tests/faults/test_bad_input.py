@@ -6,6 +6,7 @@ import pytest
 
 from pollpost.body_limits import MEBIBYTE
 from tests.reports.factories import JPEG_BYTES, build_report
+from tests.responses import get_error
 from tests.sos.support import MP4_CONTENT, build_alarm, build_point
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -14,10 +15,6 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 async def post_json(phone, path, body):
     # httpx's own encoder refuses NaN and lone surrogates.
     return await phone.post(path, content=json.dumps(body), headers=JSON_HEADERS)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize(

@@ -7,6 +7,7 @@ from tempfile import SpooledTemporaryFile
 import pytest
 from aiofiles.threadpool.binary import AsyncBufferedIOBase
 
+from tests.media_files import list_files
 from tests.reports.factories import JPEG_BYTES, build_report
 from tests.sos.support import build_alarm, start_alarm, upload_clip
 
@@ -28,7 +29,7 @@ def full_disk(request, monkeypatch):
 
 @pytest.fixture
 def list_media_files(settings):
-    return lambda: [path for path in settings.media_directory.rglob("*") if path.is_file()]
+    return lambda: list_files(settings.media_directory)
 
 
 async def test_v3_photo_gets_a_retryable_error_and_leaves_no_file(

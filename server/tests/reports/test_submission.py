@@ -11,14 +11,11 @@ from pollpost.reports.models import Report
 from pollpost.roster.models import Observer
 from tests.factories import create_observer, create_observer_headers, create_station
 from tests.reports.factories import NOTES_FIELD, VOTERS_FIELD, build_report, publish_form
+from tests.responses import get_error
 
 
 def build_timestamp(time):
     return f"2020-05-09T{time}Z"
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def count_reports(session):

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.media_files import list_files
 from tests.sos.support import (
     ADTS_CONTENT,
     MP4_CONTENT,
@@ -12,10 +13,6 @@ from tests.sos.support import (
     resolve_alarm,
     upload_clip,
 )
-
-
-def list_media_files(settings):
-    return [path for path in settings.media_directory.rglob("*") if path.is_file()]
 
 
 @pytest.mark.parametrize(
@@ -59,7 +56,7 @@ async def test_overlapping_retries_store_one_clip(
 
     assert {response.status_code for response in responses} == {200}
     assert len((await get_evidence(client, security_headers, alarm_id))["clips"]) == 1
-    assert len(list_media_files(settings)) == 1
+    assert len(list_files(settings.media_directory)) == 1
 
 
 async def test_other_content_does_not_replace_a_clip(client, settings, observer_headers, alarm_id):
@@ -68,7 +65,7 @@ async def test_other_content_does_not_replace_a_clip(client, settings, observer_
     response = await upload_clip(client, observer_headers, alarm_id, ADTS_CONTENT * 2, id=clip_id)
 
     assert response.status_code == 409
-    assert [path.read_bytes() for path in list_media_files(settings)] == [ADTS_CONTENT]
+    assert [path.read_bytes() for path in list_files(settings.media_directory)] == [ADTS_CONTENT]
 
 
 async def test_s6_clip_is_accepted_after_the_team_resolved_the_alarm(
@@ -99,4 +96,4 @@ async def test_clip_for_an_unknown_alarm_leaves_no_file(client, settings, observ
     response = await upload_clip(client, observer_headers, uuid4())
 
     assert response.status_code == 404
-    assert list_media_files(settings) == []
+    assert list_files(settings.media_directory) == []

@@ -18,7 +18,7 @@ from tests.sos.support import (
 )
 
 
-async def test_open_alarm_says_whom_to_call_and_where(client, security_headers, alarm_id):
+async def test_open_alarm_has_the_observers_contact_details(client, security_headers, alarm_id):
     [alarm] = await list_open_alarms(client, security_headers)
 
     assert alarm["id"] == alarm_id

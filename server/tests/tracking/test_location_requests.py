@@ -60,11 +60,18 @@ async def test_second_answer_stores_no_point(
     first_point = build_point()
     await answer_request(client, observer_headers, request_id, point=first_point)
 
+    await answer_request(client, observer_headers, request_id, point=build_point())
+
+    points = await list_stored_points(client, security_headers, observer)
+    assert [point["id"] for point in points] == [first_point["id"]]
+
+
+async def test_second_answer_is_acknowledged(client, observer_headers, request_id):
+    await answer_request(client, observer_headers, request_id, point=build_point())
+
     response = await answer_request(client, observer_headers, request_id, point=build_point())
 
     assert response.json() == {"id": request_id, "status": "answered"}
-    points = await list_stored_points(client, security_headers, observer)
-    assert [point["id"] for point in points] == [first_point["id"]]
 
 
 async def test_request_expires_after_30_minutes(
