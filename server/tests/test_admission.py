@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import text
 
 from pollpost import admission
+from pollpost.reports import writer
 from tests.processes import wait_until
 from tests.reports.factories import JPEG_BYTES, build_photo_request, build_report, publish_form
 from tests.sos.support import build_alarm
@@ -15,6 +16,12 @@ REQUEST_COUNT = 30
 @pytest.fixture
 def settings_overrides():
     return {"database_pool_size": 12}
+
+
+@pytest.fixture(autouse=True)
+def disable_batching(monkeypatch):
+    """The worst case: reports that arrive apart each hold a connection."""
+    monkeypatch.setattr(writer, "MAX_BATCH_SIZE", 1)
 
 
 @pytest.fixture
@@ -47,7 +54,7 @@ async def test_alarm_does_not_wait_behind_reports(client, observer_headers, bloc
     assert (response.status_code, blocked_reports.done()) == (200, False)
 
 
-async def test_queued_reports_all_succeed_in_their_turn(blocked_reports, session):
+async def test_queued_reports_all_succeed(blocked_reports, session):
     await session.rollback()
 
     assert [response.status_code for response in await blocked_reports] == [200] * REQUEST_COUNT

@@ -11,6 +11,8 @@ from pollpost.reports.models import Report
 
 ReportRow = dict[str, Any]
 
+MAX_BATCH_SIZE = 50
+
 _INSERT_REPORTS = (
     insert(Report)
     .on_conflict_do_nothing(index_elements=[Report.id])
@@ -21,7 +23,7 @@ _INSERT_REPORTS = (
 class ReportWriter:
     def __init__(self, autocommit_engine: AsyncEngine) -> None:
         self._engine = autocommit_engine
-        self._batcher = DataLoader(self._insert_batch, cache=False)
+        self._batcher = DataLoader(self._insert_batch, cache=False, max_batch_size=MAX_BATCH_SIZE)
 
     async def insert_report(self, row: ReportRow) -> bool:
         """Return after the commit: True, or False if a report with this id exists."""
