@@ -44,6 +44,17 @@ describe("the cancel bar", () => {
     expect(scenario.phone.state.getState().locationTask).toBeNull();
   });
 
+  test("audio that a call interrupts within the bar is not sent", async () => {
+    const scenario = await startWithoutEvents({ platform: "ios" });
+    await startArming(scenario);
+    await scenario.phone.advance(SECOND_MS);
+
+    scenario.phone.set({ isInCall: true });
+    await scenario.phone.advance(1_900);
+
+    expect(listRequests(scenario, /\/sos/)).toEqual([]);
+  });
+
   test("a slow sync that ends within the bar does not shorten it", async () => {
     const scenario = await startWithoutEvents();
     const releaseResponses = holdResponses(scenario);

@@ -1,6 +1,8 @@
 import { stopAlarm } from "@/lib/sos/alarm";
+import { publishForm, sendReport } from "@tests/support/reports";
 import { getEvidence } from "@tests/support/securityTeam";
 import {
+  listRequests,
   MINUTE_MS,
   SECOND_MS,
   startAlarm,
@@ -82,6 +84,49 @@ test("a camera that fails at once is tried again only every 5 s", async () => {
 
   expect(record).toHaveBeenCalledTimes(3);
   expect(scenario.takeLoggedErrors()).toHaveLength(3);
+});
+
+describe("uploads that have waited", () => {
+  const UPLOAD_ROUTE = /(clips|photos)$/;
+
+  function getUploadKind({ route, body }) {
+    if (route.endsWith("photos")) return "photo";
+    return Buffer.from(body).includes("Content-Type: audio/") ? "audio" : "video";
+  }
+
+  /** Queues a video clip, a report's photo and an audio clip, in that order. */
+  async function queueUploads() {
+    const scenario = await startWithCameraView();
+    await publishForm(scenario);
+    await scenario.observer.sync();
+    const removeFault = scenario.phone.network.injectFault(UPLOAD_ROUTE, "loseRequest", Infinity);
+    await startAlarm(scenario);
+    await scenario.phone.advance(5 * SECOND_MS);
+    scenario.observer.safety.video.claimCamera();
+    await scenario.phone.waitForIdle();
+    await sendReport(scenario, { photoCount: 1 });
+    stopAlarm(scenario.observer);
+    await scenario.phone.waitForIdle();
+    removeFault();
+    return scenario;
+  }
+
+  test("go in the order audio, photo, video", async () => {
+    const scenario = await queueUploads();
+
+    await scenario.observer.outbox.retryQueued();
+
+    const kinds = listRequests(scenario, UPLOAD_ROUTE).slice(-3).map(getUploadKind);
+    expect(kinds).toEqual(["audio", "photo", "video"]);
+  });
+
+  test("keep their video through a restart", async () => {
+    const scenario = await queueUploads();
+
+    await scenario.launch();
+
+    expect(await listClipDurations(scenario)).toEqual([5]);
+  });
 });
 
 describe("with 200 MB of free storage", () => {

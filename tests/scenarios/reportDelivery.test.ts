@@ -130,6 +130,30 @@ describe("waiting for a network", () => {
     expect(getFirstEntry(scenario).report.receivedAt).toBe(getTimeAt("19:00"));
   });
 
+  test("returning to the foreground retries at once", async () => {
+    const scenario = await startWithForm();
+    scenario.phone.network.injectFault(REPORT_ROUTE, "loseRequest");
+    await sendReport(scenario);
+    scenario.phone.lock();
+
+    scenario.phone.unlock();
+    await scenario.phone.waitForIdle();
+
+    expect(listStates(scenario)).toEqual(["sent"]);
+  });
+
+  test("a report goes within 30 s of a captive portal's end, whatever its backoff", async () => {
+    const scenario = await startWithForm();
+    scenario.phone.set({ networkMode: "captivePortal" });
+    await sendReport(scenario);
+    await scenario.advanceTo("11:20");
+
+    scenario.phone.set({ networkMode: "online" });
+    await scenario.phone.advance(30_000);
+
+    expect(listStates(scenario)).toEqual(["sent"]);
+  });
+
   test.each([200, 401])("R7: an HTML page with status %d changes nothing", async (status) => {
     const scenario = await startWithForm();
     await publishForm(scenario, { formKey: "count", title: "Vote count" });

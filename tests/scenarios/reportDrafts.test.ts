@@ -93,6 +93,14 @@ describe("with storage full", () => {
     expect(getStoredAnswers(scenario).voted).toBe("413");
   });
 
+  test("reloading the draft keeps what was typed and not saved", async () => {
+    const { editor } = await typeWithStorageFull();
+
+    editor.reloadDraft();
+
+    expect(editor.store.getState().answers.voted).toBe("413");
+  });
+
   test("Send is refused, and the report stays a draft", async () => {
     const { scenario, editor } = await typeWithStorageFull();
 

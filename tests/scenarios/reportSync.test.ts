@@ -242,6 +242,27 @@ describe("signing out", () => {
     expect(listPhotoFiles(scenario)).toHaveLength(1);
   });
 
+  test("keeps the refused photo of a received report after Stop trying", async () => {
+    const scenario = await startWithForm();
+    scenario.phone.network.injectFault(PHOTO_ROUTE, createErrorResponse(409, "conflict"));
+    abandonReport(scenario.observer, await sendReport(scenario, { photoCount: 1 }));
+
+    expect(await signOut(scenario)).toBe(true);
+    scenario.phone.network.injectFault("GET /forms", "loseRequest", Infinity);
+    await scenario.signIn();
+
+    expect(listStates(scenario)).toEqual(["stopped"]);
+  });
+
+  test("lets the next sign-in download the unchanged forms again", async () => {
+    const scenario = await startWithForm();
+
+    await signOut(scenario);
+    await scenario.signIn();
+
+    expect(listStates(scenario)).toEqual(["open"]);
+  });
+
   test("deletes the forms and the delivered reports", async () => {
     const scenario = await startWithForm();
     await sendReport(scenario, { photoCount: 1 });

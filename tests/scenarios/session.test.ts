@@ -1,5 +1,7 @@
 import { getAssignment } from "@/lib/assignment/assignment";
+import { holdResponses } from "@tests/support/network";
 import { startScenario } from "@tests/support/scenario";
+import { startAlarm } from "@tests/support/sos";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -177,6 +179,26 @@ describe("signing out", () => {
     await scenario.runtime.session.signOut();
 
     expect(getAssignment(observer)).toBeNull();
+  });
+
+  test("a response that arrives afterwards is not stored", async () => {
+    const scenario = await startSignedIn();
+    const { observer } = scenario;
+    const releaseResponses = holdResponses(scenario);
+    void observer.sync();
+    await scenario.phone.waitForIdle();
+
+    await scenario.runtime.session.signOut();
+    await releaseResponses();
+
+    expect(getAssignment(observer)).toBeNull();
+  });
+
+  test("a running alarm blocks it", async () => {
+    const scenario = await startSignedIn();
+    await startAlarm(scenario);
+
+    expect(await scenario.runtime.session.signOut()).toBe(false);
   });
 
   test("the server's session ends", async () => {

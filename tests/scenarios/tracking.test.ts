@@ -1,5 +1,6 @@
 import { stopAlarm } from "@/lib/sos/alarm";
 import { runBackgroundSync } from "@/lib/sync/appRuntime";
+import { createErrorResponse } from "@tests/support/reports";
 import { getInstantAt, getTimeAt } from "@tests/support/scenario";
 import { listTrackingPoints, switchTracking } from "@tests/support/securityTeam";
 import {
@@ -72,8 +73,8 @@ describe("tracking", () => {
   test("with storage full, a point that the server refuses does not block the next", async () => {
     const scenario = await startTracking();
     scenario.phone.set({ isStorageFull: true, isLocked: true });
-    const body = JSON.stringify({ code: "invalid_input", detail: "lat is out of range" });
-    scenario.phone.network.injectFault("POST /tracking/points", { status: 422, body });
+    const refusal = createErrorResponse(422, "invalid_input");
+    scenario.phone.network.injectFault("POST /tracking/points", refusal);
 
     await scenario.phone.advance(10 * MINUTE_MS);
 

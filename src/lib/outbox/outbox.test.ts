@@ -277,6 +277,20 @@ describe("with storage full", () => {
     expect(listSentIds(report)).toEqual([["a"], ["b"], ["a"]]);
   });
 
+  test("a request that fails after a reconnect is repeated at once", async () => {
+    let rejectRequest;
+    const send = jest
+      .fn()
+      .mockReturnValueOnce(new Promise((_, reject) => (rejectRequest = reject)));
+    const { outbox, report } = await startWithFullStorage(send);
+
+    const retry = outbox.retryQueued();
+    rejectRequest(new NetworkError());
+    await retry;
+
+    expect(listSentIds(report)).toEqual([["a"], ["a"], ["b"]]);
+  });
+
   test("retryQueued repeats a failed item at once", async () => {
     const { outbox, report } = await startWithFullStorage(createSendThatFailsOnce());
 
