@@ -34,10 +34,10 @@ export function createLaneSender<Context>(
     return handler;
   }
 
-  async function sendBatch(first: OutboxRow): Promise<void> {
-    const handler = getHandler(first.kind);
-    const siblings = listSiblings(database, first, (handler.batchSize ?? 1) - 1);
-    const attempt: Attempt<Context> = { handler, items: [first, ...siblings] };
+  async function sendBatch(firstItem: OutboxRow): Promise<void> {
+    const handler = getHandler(firstItem.kind);
+    const siblings = listSiblings(database, firstItem, (handler.batchSize ?? 1) - 1);
+    const attempt: Attempt<Context> = { handler, items: [firstItem, ...siblings] };
     sendingIds = attempt.items.map((item) => item.id);
     isBackoffSkipped = false;
     onChange();

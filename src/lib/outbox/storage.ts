@@ -45,17 +45,17 @@ export function findDueItem(
     .get();
 }
 
-/** Lists the later queued items that can share a request with `first`. */
-export function listSiblings(database: Database, first: OutboxRow, limit: number): OutboxRow[] {
+/** Lists the later queued items that can share a request with `firstItem`. */
+export function listSiblings(database: Database, firstItem: OutboxRow, limit: number): OutboxRow[] {
   const hasSameParent =
-    first.parentId === null
+    firstItem.parentId === null
       ? isNull(outboxItems.parentId)
-      : eq(outboxItems.parentId, first.parentId);
-  const isLater = gt(outboxItems.sequence, first.sequence);
+      : eq(outboxItems.parentId, firstItem.parentId);
+  const isLater = gt(outboxItems.sequence, firstItem.sequence);
   return database
     .select()
     .from(outboxItems)
-    .where(and(eq(outboxItems.kind, first.kind), hasSameParent, isQueued, isLater))
+    .where(and(eq(outboxItems.kind, firstItem.kind), hasSameParent, isQueued, isLater))
     .orderBy(outboxItems.sequence)
     .limit(limit)
     .all();

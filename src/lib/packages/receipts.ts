@@ -3,6 +3,7 @@ import type { Schemas } from "@/lib/api/types";
 import { getAssignment } from "@/lib/assignment/assignment";
 import { packageReceipts } from "@/lib/db/schema/packages";
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
+import { isRefused } from "@/lib/outbox/status";
 
 export type PackageStatus =
   | { state: "pending" }
@@ -39,7 +40,7 @@ export function getPackageStatus(context: ObserverContext): PackageStatus {
   const receipt = context.database.select().from(packageReceipts).get();
   if (!receipt) return { state: "pending" };
   const item = context.outbox.listStatuses(receiptHandler.kind).find(({ id }) => id === receipt.id);
-  if (item?.state === "failed" || item?.state === "abandoned") {
+  if (item && isRefused(item)) {
     return { state: "refused", receiptId: receipt.id };
   }
   return { state: "confirmed", scannedAt: receipt.scannedAt, isDelivered: item === undefined };

@@ -25,7 +25,8 @@ async function sendIfChanged(context: ObserverContext): Promise<void> {
   const pushToken = await context.services.settingsStorage.getItem(PUSH_TOKEN_KEY);
   const access = getAccess(context);
   if (!access || !context.authorization.getState().isAuthorized) return;
-  const isMet = (name: RequirementName): boolean => checkRequirement(access, name).problem === null;
+  const isRequirementMet = (name: RequirementName): boolean =>
+    checkRequirement(access, name).problem === null;
   const body: Device = {
     platform: context.services.platform,
     appVersion: context.services.appVersion,
@@ -33,10 +34,10 @@ async function sendIfChanged(context: ObserverContext): Promise<void> {
     pushToken,
     trackingMode: reporter.trackingMode,
     permissions: {
-      location: isMet("location"),
-      camera: isMet("camera"),
-      microphone: isMet("microphone"),
-      notifications: isMet("notifications"),
+      location: isRequirementMet("location"),
+      camera: isRequirementMet("camera"),
+      microphone: isRequirementMet("microphone"),
+      notifications: isRequirementMet("notifications"),
     },
   };
   const json = JSON.stringify(body);

@@ -1,4 +1,5 @@
 import type { ObserverContext } from "@/lib/observer/context";
+import { isRefused } from "@/lib/outbox/status";
 import type { OutboxStatus } from "@/lib/outbox/types";
 
 import { photoHandler, reportHandler } from "./handlers";
@@ -59,7 +60,7 @@ export function getDelivery(
 ): Delivery {
   const items = filterByReport(pendingItems, report.id);
   const sentPhotoCount = photoIds.filter((id) => report.uploadedPhotoIds.includes(id)).length;
-  const refusedItem = items.find(({ state }) => state === "failed" || state === "abandoned");
+  const refusedItem = items.find(isRefused);
   return {
     state: getState(report, items, sentPhotoCount === photoIds.length),
     errorCode: refusedItem?.errorCode ?? null,
@@ -71,8 +72,8 @@ export function getDelivery(
 
 /** Queues a refused report, or its refused photos, again. */
 export function retryReport(context: ObserverContext, reportId: string): void {
-  for (const { id, state } of filterByReport(listPendingItems(context), reportId)) {
-    if (state === "failed" || state === "abandoned") context.outbox.retryFailed(id);
+  for (const item of filterByReport(listPendingItems(context), reportId)) {
+    if (isRefused(item)) context.outbox.retryFailed(item.id);
   }
 }
 

@@ -39,14 +39,14 @@ function startDraft(context: ObserverContext, target: DraftTarget, startedAt: nu
 }
 
 /**
- * Stores `change`, and whatever `finish` writes, in one transaction. Photos that the answers no
+ * Stores `change`, and calls `writeInTransaction`, in one transaction. Photos that the answers no
  * longer name are deleted. Throws, and leaves the previous draft intact, if storage refuses.
  */
 function writeDraft(
   context: ObserverContext,
   target: DraftTarget,
   { answers, startedAt, newPhotos }: DraftChange,
-  finish?: (draft: NewReport) => void,
+  writeInTransaction?: (draft: NewReport) => void,
 ): string {
   const { database } = context;
   const { reportId, removedPhotoIds } = database.transaction(() => {
@@ -55,7 +55,7 @@ function writeDraft(
     for (const photo of newPhotos) insertPhoto(database, { ...photo, reportId: draft.id });
     const photoIds = listPhotoIds(target.definition, answers);
     const removedPhotoIds = deleteOtherPhotoRows(database, draft.id, photoIds);
-    finish?.(draft);
+    writeInTransaction?.(draft);
     return { reportId: draft.id, removedPhotoIds };
   });
   deletePhotoFiles(context, removedPhotoIds);

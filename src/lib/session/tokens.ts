@@ -32,20 +32,20 @@ export interface Tokens {
 
 export function createTokens(services: DeviceServices): Tokens {
   const { secureStorage, clock } = services;
-  let cached: StoredToken | null | undefined;
+  let cachedToken: StoredToken | null | undefined;
   let isWriteRefused = false;
 
   async function load(): Promise<StoredToken | null> {
-    if (cached !== undefined) return cached;
+    if (cachedToken !== undefined) return cachedToken;
     const stored = JSON.parse((await secureStorage.getItem(TOKEN_KEY)) ?? "null");
     // A write or a deletion during the read is newer.
-    if (cached === undefined) cached = stored;
-    return cached ?? null;
+    if (cachedToken === undefined) cachedToken = stored;
+    return cachedToken ?? null;
   }
 
-  async function storeCached(): Promise<void> {
+  async function storeCachedToken(): Promise<void> {
     try {
-      await secureStorage.setItem(TOKEN_KEY, JSON.stringify(cached));
+      await secureStorage.setItem(TOKEN_KEY, JSON.stringify(cachedToken));
       isWriteRefused = false;
     } catch (error) {
       logError("Storing the token", error);
@@ -54,12 +54,12 @@ export function createTokens(services: DeviceServices): Tokens {
   }
 
   function write(observerId: string, token: string): Promise<void> {
-    cached = { observerId, token, issuedAt: clock.getTime() };
-    return storeCached();
+    cachedToken = { observerId, token, issuedAt: clock.getTime() };
+    return storeCachedToken();
   }
 
   async function deleteToken(): Promise<void> {
-    cached = null;
+    cachedToken = null;
     await secureStorage.removeItem(TOKEN_KEY);
   }
 
@@ -71,8 +71,9 @@ export function createTokens(services: DeviceServices): Tokens {
     write,
     delete: deleteToken,
     async refreshIfDue({ observerId, api, authorization }) {
-      if (cached && isWriteRefused) await storeCached();
-      if (!cached || !hasElapsed(cached.issuedAt, clock.getTime(), REFRESH_INTERVAL_MS)) return;
+      if (cachedToken && isWriteRefused) await storeCachedToken();
+      if (!cachedToken || !hasElapsed(cachedToken.issuedAt, clock.getTime(), REFRESH_INTERVAL_MS))
+        return;
       const { token } = await readData(api.client.POST("/auth/refresh"));
       if (authorization.getState().isAuthorized) await write(observerId, token);
     },

@@ -54,10 +54,10 @@ export function resumeAlarm(context: ObserverContext): void {
 
 function activateAlarm(context: ObserverContext, alarm: Alarm): void {
   const { id } = alarm;
-  const first = createDuePoint(context, alarm);
-  enqueueStart(context, alarm, first?.point);
+  const duePoint = createDuePoint(context, alarm);
+  enqueueStart(context, alarm, duePoint?.point);
   const activatedAt = context.serverClock.getTime();
-  updateAlarm(context, id, { state: "active", activatedAt, lastSlotAt: first?.slotAt ?? null });
+  updateAlarm(context, id, { state: "active", activatedAt, lastSlotAt: duePoint?.slotAt ?? null });
 }
 
 export function activateAlarmIfDue(context: ObserverContext): void {
@@ -70,14 +70,14 @@ export function activateAlarmIfDue(context: ObserverContext): void {
 
 export function storeAlarmPointIfDue(context: ObserverContext): void {
   const alarm = getRunningAlarm(context);
-  const next = alarm && isActivated(alarm) && createDuePoint(context, alarm);
-  if (!next) return;
+  const duePoint = alarm && isActivated(alarm) && createDuePoint(context, alarm);
+  if (!duePoint) return;
   getAlarmQueue(context).enqueue(alarmPointHandler, {
-    id: next.point.id,
+    id: duePoint.point.id,
     parentId: alarm.id,
-    payload: { alarmId: alarm.id, point: next.point },
+    payload: { alarmId: alarm.id, point: duePoint.point },
   });
-  updateAlarm(context, alarm.id, { lastSlotAt: next.slotAt });
+  updateAlarm(context, alarm.id, { lastSlotAt: duePoint.slotAt });
 }
 
 /** Ends the alarm at the observer's request, and tells the server. */

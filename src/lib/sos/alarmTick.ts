@@ -34,7 +34,11 @@ async function runSteps(steps: Steps): Promise<void> {
   await Promise.all(Object.entries(steps).map(runStep));
 }
 
-function waitAtMost(clock: DeviceClock, work: Promise<void>, timeoutMs: number): Promise<void> {
+function waitWithTimeout(
+  clock: DeviceClock,
+  work: Promise<void>,
+  timeoutMs: number,
+): Promise<void> {
   return new Promise((resolve) => {
     const cancelTimer = clock.setTimeout(resolve, timeoutMs);
     void work.then(cancelTimer).then(resolve);
@@ -69,7 +73,7 @@ export async function processAlarmTick(context: ObserverContext, capture: Captur
     },
     async fallBackToSms() {
       // Android's composer sends the app to the background, where capture cannot start.
-      await waitAtMost(services.clock, captureStart, CAPTURE_START_TIMEOUT_MS);
+      await waitWithTimeout(services.clock, captureStart, CAPTURE_START_TIMEOUT_MS);
       fallBackToSmsIfDue(context);
     },
   });

@@ -37,7 +37,7 @@ interface OpenRecording {
 export function createAudioCapture(context: ObserverContext): AudioCapture {
   const { audioRecorder, clock, lifecycle } = context.services;
   const store = createStore<{ status: AudioCaptureStatus }>(() => ({ status: "starting" }));
-  let open: OpenRecording | null = null;
+  let openRecording: OpenRecording | null = null;
   let playerCount = 0;
   let startFailedAt: number | null = null;
   let splitFailedAt: number | null = null;
@@ -54,8 +54,8 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
   }
 
   async function closeOpenRecording(): Promise<void> {
-    if (open) await stopRecorder(open.recorder);
-    open = null;
+    if (openRecording) await stopRecorder(openRecording.recorder);
+    openRecording = null;
   }
 
   function canStart(): boolean {
@@ -74,7 +74,13 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
       await closeOpenRecording();
       const id = addRecording(context, alarmId, recorder.path);
       recorder.start();
-      open = { id, alarmId, recorder, status: "recording", lastHealthyAt: clock.getTime() };
+      openRecording = {
+        id,
+        alarmId,
+        recorder,
+        status: "recording",
+        lastHealthyAt: clock.getTime(),
+      };
       startFailedAt = null;
     } catch (error) {
       logError("Starting the audio recording", error);
@@ -113,7 +119,13 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
     // A clip must not be sent before an alarm that is waiting in memory.
     if (!getAlarmQueue(context).isEmpty()) return;
     try {
-      splitRecordings(context, open && { id: open.id, isGrowing: open.status !== "interrupted" });
+      splitRecordings(
+        context,
+        openRecording && {
+          id: openRecording.id,
+          isGrowing: openRecording.status !== "interrupted",
+        },
+      );
       splitFailedAt = null;
     } catch (error) {
       logError("Queueing audio chunks", error);
@@ -125,18 +137,19 @@ export function createAudioCapture(context: ObserverContext): AudioCapture {
     const blockingStatus = getBlockingStatus();
     if (!getRunningAlarm(context)) return "starting";
     if (blockingStatus) return blockingStatus;
-    if (open?.status === "recording") {
-      return open.recorder.isBackgroundCapable ? "recording" : "foregroundOnly";
+    if (openRecording?.status === "recording") {
+      return openRecording.recorder.isBackgroundCapable ? "recording" : "foregroundOnly";
     }
     return playerCount > 0 ? "starting" : "interrupted";
   }
 
   const reconcile = createSerialRunner(async () => {
     await ensureAccessLoaded(context);
-    if (open) checkRecorder(open);
-    if (open && needsClosing(open)) await closeOpenRecording();
+    if (openRecording) checkRecorder(openRecording);
+    if (openRecording && needsClosing(openRecording)) await closeOpenRecording();
     const alarm = getRunningAlarm(context);
-    if (alarm && (!open || needsReplacement(open)) && canStart()) await startRecording(alarm.id);
+    if (alarm && (!openRecording || needsReplacement(openRecording)) && canStart())
+      await startRecording(alarm.id);
     queueClosedChunks();
     store.setState({ status: getStatus() });
   });

@@ -109,19 +109,23 @@ function closeRecording(context: ObserverContext, recording: Recording): void {
 }
 
 /**
- * Copies the closed chunks out of every recording and queues them. Every recording but `open`
- * has ended, perhaps with its process, and is queued to its last frame and deleted.
+ * Copies the closed chunks out of every recording and queues them. Every recording but
+ * `openRecording` has ended, perhaps with its process, and is queued to its last frame and deleted.
  */
 export function splitRecordings(
   context: ObserverContext,
-  open: { id: string; isGrowing: boolean } | null,
+  openRecording: { id: string; isGrowing: boolean } | null,
 ): void {
   for (const recording of context.database.select().from(audioRecordings).all()) {
     const alarmState = findAlarm(context, recording.alarmId)?.state;
     // An arming alarm can still be cancelled, and then nothing of it may leave the phone.
     if (alarmState === "arming") continue;
-    if (alarmState === "cancelled") discardRecording(context, recording);
-    else if (recording.id === open?.id) queueChunks(context, recording, open.isGrowing);
-    else closeRecording(context, queueChunks(context, recording, false));
+    if (alarmState === "cancelled") {
+      discardRecording(context, recording);
+    } else if (recording.id === openRecording?.id) {
+      queueChunks(context, recording, openRecording.isGrowing);
+    } else {
+      closeRecording(context, queueChunks(context, recording, false));
+    }
   }
 }

@@ -1,5 +1,6 @@
 import type { ObserverContext, SendHandler } from "@/lib/observer/context";
 import { deleteMediaFile, deleteOrphanFiles, getMediaDirectory } from "@/lib/observer/mediaFiles";
+import { isWaiting } from "@/lib/outbox/status";
 
 import { findAlarm, updateAlarm } from "./alarmState";
 
@@ -77,6 +78,6 @@ export function countUnsentClips(
   const statuses = Object.values(CLIP_HANDLERS)
     .flatMap(({ kind }) => context.outbox.listStatuses(kind))
     .filter(({ parentId }) => parentId === alarmId);
-  const waiting = statuses.filter(({ state }) => state === "queued" || state === "sending");
-  return { waitingCount: waiting.length, failedCount: statuses.length - waiting.length };
+  const waitingCount = statuses.filter(isWaiting).length;
+  return { waitingCount, failedCount: statuses.length - waitingCount };
 }

@@ -1,4 +1,5 @@
 import { clearPulls } from "@/lib/observer/pulls";
+import { isRefused, isWaiting } from "@/lib/outbox/status";
 import type { OutboxStatus } from "@/lib/outbox/types";
 
 import { FEATURES } from "./features";
@@ -16,11 +17,8 @@ export interface SignOutBlockers {
 
 export function getSignOutBlockers(observer: ObserverRuntime): SignOutBlockers {
   const statuses = observer.outbox.listStatuses();
-  const isWaiting = ({ state }: OutboxStatus): boolean => state === "queued" || state === "sending";
   // The photos of a refused report cannot be sent before it, so they do not count as waiting.
-  const refusedIds = new Set<string | null>(
-    statuses.filter((status) => !isWaiting(status)).map(({ id }) => id),
-  );
+  const refusedIds = new Set<string | null>(statuses.filter(isRefused).map(({ id }) => id));
   const waitingItems = statuses.filter((item) => isWaiting(item) && !refusedIds.has(item.parentId));
   const failedItems = statuses.filter(({ state }) => state === "failed");
   const isAlarmRunning = observer.safety.isAlarmRunning();
