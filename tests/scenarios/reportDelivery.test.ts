@@ -17,11 +17,11 @@ import {
   startWithForm,
 } from "@tests/support/reports";
 import { getTimeAt } from "@tests/support/scenario";
+import { listRequests } from "@tests/support/sos";
 
 const REPORT_ROUTE = "POST /reports";
 
-const listReportRequests = ({ phone }) =>
-  phone.network.requests.filter(({ route }) => route === REPORT_ROUTE);
+const listReportRequests = (scenario) => listRequests(scenario, /^POST \/reports$/);
 
 describe("lost requests and kills", () => {
   test("R2: after a lost response, overlapping retries get the first serverAck", async () => {

@@ -2,6 +2,7 @@ import { raiseAlarm } from "@/lib/sos/alarm";
 import { getAlarmStore } from "@/lib/sos/alarmState";
 
 import { type Scenario, type ScenarioOptions, startScenario } from "./scenario";
+import { switchTracking } from "./securityTeam";
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60_000;
@@ -43,4 +44,17 @@ export function listRequests({ phone }: Scenario, route: RegExp) {
 
 export function listAudioFiles({ phone }: Scenario): string[] {
   return [...phone.disk.files.keys()].filter((path) => path.endsWith(".aac"));
+}
+
+export function listSms({ phone }: Scenario) {
+  return phone.state.getState().composedSms;
+}
+
+/** Starts at 11:10 with tracking on at a 300-second interval, and lets a minute pass. */
+export async function startTracking(options: { endsAt?: string } = {}): Promise<Scenario> {
+  const scenario = await startWithoutEvents({ time: "11:10" });
+  await switchTracking(scenario.server, { enabled: true, intervalSec: 300, ...options });
+  await emitPush(scenario, { type: "tracking-changed", enabled: true });
+  await scenario.phone.advance(MINUTE_MS);
+  return scenario;
 }
