@@ -1,4 +1,5 @@
 import { cancelAlarm, stopAlarm } from "@/lib/sos/alarm";
+import { alarmPointHandler } from "@/lib/sos/alarmHandlers";
 import { holdResponses } from "@tests/support/network";
 import { getInstantAt, getTimeAt, startScenario, waitUntil } from "@tests/support/scenario";
 import {
@@ -226,6 +227,31 @@ describe("points", () => {
     const { points } = await getEvidence(scenario.server);
     expect(points).toHaveLength(3);
     expect(getPhoneAlarm(scenario).lastSentPoint.id).toBe(points.at(-1).id);
+  });
+
+  test("a new point passes a backlog of 400 whose requests time out", async () => {
+    const scenario = await startWithoutEvents();
+    const { observer, phone } = scenario;
+    await startAlarm(scenario);
+    phone.set({ networkMode: "offline", isLocked: true });
+    const { id: alarmId, lastSentPoint } = getPhoneAlarm(scenario);
+    for (let index = 0; index < 400; index += 1) {
+      const point = { ...lastSentPoint, id: crypto.randomUUID() };
+      const item = { id: point.id, parentId: alarmId, payload: { alarmId, point } };
+      observer.outbox.enqueue(alarmPointHandler, item);
+    }
+    await phone.advance(SECOND_MS);
+    // At 16 kbit/s, a longer body outlasts the 10-second timeout.
+    phone.network.intercept(({ body }, forward) =>
+      body?.length > 20_000 ? new Promise(() => {}) : forward(),
+    );
+    const reconnectedAt = scenario.getTime();
+
+    phone.set({ networkMode: "online" });
+    await phone.advance(MINUTE_MS);
+
+    const { points } = await getEvidence(scenario.server);
+    expect(Date.parse(points.at(-1).capturedAt)).toBeGreaterThan(reconnectedAt);
   });
 
   test("S9: points go out every 15 s while 20 clips wait on a slow link", async () => {

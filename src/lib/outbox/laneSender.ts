@@ -19,7 +19,7 @@ export interface LaneSender {
   skipNextBackoff(): void;
 }
 
-/** Sends one lane's items in order, and sets a timer for the next retry. */
+/** Sends one lane's items one request at a time, and sets a timer for the next retry. */
 export function createLaneSender<Context>(
   lane: Lane,
   { database, clock, handlers, getContext, onChange, outcomes, isPaused }: LaneOptions<Context>,

@@ -22,7 +22,11 @@ export function listItems(database: Database, kind?: string): OutboxRow[] {
     .all();
 }
 
-/** Returns the first queued item of `lane` that is due and whose parent is acknowledged. */
+/**
+ * Returns the next queued item of `lane` that is due and whose parent is acknowledged. Within a
+ * priority, a first attempt precedes the retries: two requests that keep timing out are each due
+ * again when the other ends, and would otherwise hold back every later item.
+ */
 export function findDueItem(
   database: Database,
   lane: Lane,
@@ -40,7 +44,7 @@ export function findDueItem(
     .select()
     .from(outboxItems)
     .where(and(eq(outboxItems.lane, lane), isQueued, isDue, isIncluded, notExists(parent)))
-    .orderBy(outboxItems.priority, outboxItems.sequence)
+    .orderBy(outboxItems.priority, gt(outboxItems.attemptCount, 0), outboxItems.sequence)
     .limit(1)
     .get();
 }
