@@ -45,6 +45,10 @@ test("the list of a finished course", async ({ page, phone, server, capture }) =
   await phone.launch("/training");
   await expect(page.getByText(t("training.summary.allDone"))).toBeVisible();
   await capture("training-all-done");
+
+  await page.getByRole("tab", { name: t("common.tabs.home") }).click();
+  await page.getByRole("button", { name: t("training.title") }).scrollIntoViewIfNeeded();
+  await capture("home-training-done");
 });
 
 test("a lesson, from resumed to viewed", async ({ page, phone, server, capture }) => {
@@ -64,6 +68,12 @@ test("a lesson, from resumed to viewed", async ({ page, phone, server, capture }
   await pressButton(page, t("training.player.pause"));
   await watchLesson(page);
   await capture("lesson-viewed");
+});
+
+test("Home during a course", async ({ page, phone, server, capture }) => {
+  await openCourse({ server, phone }, 50);
+  await page.getByRole("tab", { name: t("common.tabs.home") }).click();
+  await capture("home-training-started");
 });
 
 test("a lesson in full screen", async ({ page, phone, server, capture }) => {

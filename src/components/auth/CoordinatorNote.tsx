@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Text } from "@/components/ui/Text";
 import { spacing, tones } from "@/theme";
 
@@ -21,7 +21,7 @@ export function CoordinatorNote(): ReactNode {
         <Path d="M0 54c70 18 130-6 210-14s130 2 180 8v16H0z" fill={background} />
       </Svg>
       <View style={[styles.note, { paddingBottom: insets.bottom + spacing.xl }]}>
-        <Icon name="shield-checkmark-outline" size={18} color={foreground} />
+        <InlineIcon name="shield-checkmark-outline" size={18} color={foreground} />
         <Text variant="label" weight="medium" color={foreground} style={styles.text}>
           {t("auth.accountsIssued")}
         </Text>
@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
     marginTop: -1,
-    padding: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
     backgroundColor: background,
   },
   text: { flexShrink: 1, fontSize: 14 },

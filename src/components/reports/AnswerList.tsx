@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
@@ -104,7 +105,7 @@ export function AnswerList({
           <PhotoAnswer ids={toList(answer)} uploadedIds={uploadedPhotoIds} />
         ) : (
           <View style={styles.answer}>
-            {hasError && <Icon name="alert-circle" size={18} color={colors.danger} />}
+            {hasError && <InlineIcon name="alert-circle" size={18} color={colors.danger} />}
             <Text
               variant={text ? "body" : "caption"}
               weight="semibold"

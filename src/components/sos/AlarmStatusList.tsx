@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
-import { Icon } from "@/components/ui/Icon";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Text } from "@/components/ui/Text";
 import type { AlarmProgress } from "@/hooks/useAlarmProgress";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -38,7 +38,7 @@ export function AlarmStatusList({ progress, now, canNavigate }: AlarmStatusListP
       <View style={styles.list}>
         {lines.map(({ icon, title, detail }, index) => (
           <View key={icon} accessible style={[styles.line, index > 0 && styles.divider]}>
-            <Icon name={icon} color={colors.white} />
+            <InlineIcon name={icon} color={colors.white} />
             <View style={styles.text}>
               <Text variant="label" color={colors.white}>
                 {title}

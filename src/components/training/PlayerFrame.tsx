@@ -21,7 +21,12 @@ function FullScreenButtons({ onExit }: { onExit(): void }): ReactNode {
   return (
     <View style={styles.buttons}>
       <StatusBar hidden />
-      <IconButton icon="contract" label={t("training.player.exitFullScreen")} onPress={onExit} />
+      <IconButton
+        icon="contract"
+        variant="primary"
+        label={t("training.player.exitFullScreen")}
+        onPress={onExit}
+      />
       {headerAction}
     </View>
   );
@@ -29,7 +34,7 @@ function FullScreenButtons({ onExit }: { onExit(): void }): ReactNode {
 
 /**
  * A card, or the whole display turned to landscape. The app is portrait only, so the view rotates
- * and not the window. Both layouts share one tree, because a new player would buffer again.
+ * and not the window. Both layouts share one native tree, because a new player would buffer again.
  */
 export function PlayerFrame({
   isFullScreen,
@@ -43,8 +48,10 @@ export function PlayerFrame({
   const landscapeSize = { width: height - insets.top - insets.bottom, height: width };
   return (
     <View style={isFullScreen ? [styles.display, safeAreaStyle] : styles.card}>
-      <View style={isFullScreen && [styles.landscape, landscapeSize]}>
-        <View style={isFullScreen ? styles.fullPicture : styles.cardPicture}>{picture}</View>
+      <View collapsable={false} style={isFullScreen && [styles.landscape, landscapeSize]}>
+        <View collapsable={false} style={isFullScreen ? styles.fullPicture : styles.cardPicture}>
+          {picture}
+        </View>
         {controls}
         {isFullScreen && <FullScreenButtons onExit={onExitFullScreen} />}
       </View>

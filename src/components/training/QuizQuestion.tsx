@@ -51,6 +51,8 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
   useAnnouncement(`${position}. ${question.text}`);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
+    // On a small phone, an option can lie wholly below the visible area.
+    scrollRef.current?.flashScrollIndicators();
   }, [questionIndex]);
 
   const footer = (

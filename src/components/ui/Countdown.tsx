@@ -26,7 +26,7 @@ export function Countdown({ label, endTime, color = colors.primary }: CountdownP
       role="timer"
       variant="figure"
       color={color}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={1.4}
       style={isNarrow && styles.narrowFigure}
     >
       <Text variant="label" weight="regular" isMuted style={styles.nestedText}>

@@ -7,8 +7,6 @@ import { colors, sizes } from "@/theme";
 
 import { Text } from "./Text";
 
-const MIN_FONT_SIZE = 11;
-
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps {
@@ -69,7 +67,7 @@ export function ProgressRing({
         allowFontScaling={false}
         weight="bold"
         style={{
-          fontSize: Math.max(MIN_FONT_SIZE, Math.round(size * (percent === 100 ? 0.2 : 0.23))),
+          fontSize: Math.round(size * (percent === 100 ? 0.21 : 0.25)),
           lineHeight: size / 2,
         }}
       >

@@ -6,7 +6,7 @@ export const messages = {
   unreadCount_one: "{{count, number}} non lu",
   unreadCount_other: "{{count, number}} non lus",
   noneUnread: "Rien de neuf",
-  new: "Nouveau",
+  new: "Non lu",
   unread: "non lu",
   read: "lu",
   readAt: "Lu · {{time}}",

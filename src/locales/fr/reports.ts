@@ -3,7 +3,7 @@ export const reports = {
   opensIn: "Ouvre dans",
   closesIn: "Ferme dans",
   sendWithin: "À envoyer sous",
-  progress: "Réponses : {{answeredCount, number}} sur {{questionCount, number}}",
+  progress: "Réponses : {{answeredCount, number}}/{{questionCount, number}}",
   photosSent_one: "Photo envoyée : {{sentCount, number}} sur {{count}}",
   photosSent_other: "Photos envoyées : {{sentCount, number}} sur {{count}}",
   willSend: "Partira dès le retour du réseau",
@@ -114,7 +114,7 @@ export const reports = {
   },
   sums: {
     title: "Vérifiez ces chiffres",
-    sheetTitle: "Ces chiffres ne concordent pas",
+    sheetTitle: "Les totaux diffèrent",
     sheetMessage:
       "Comparez-les au procès-verbal. S’il indique bien cela, envoyez le rapport tel quel.",
     lookAgain: "Vérifier",
