@@ -2,6 +2,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { startApp } from "@tests/support/app";
 import { createField } from "@tests/support/formFixtures";
+import { resolveAsTeam } from "@tests/support/securityTeam";
 import { SECOND_MS } from "@tests/support/sos";
 
 import { openForm, openHome, openUnsavedForm } from "./support/openScreens";
@@ -102,6 +103,16 @@ describe("an alarm", () => {
     await app.advance(3 * SECOND_MS);
 
     expect(listAnnouncements().at(-1)).toBe(ACTIVE_TITLE);
+  });
+
+  test("its resolution by the team is announced", async () => {
+    const app = await openHome();
+    await openActiveAlarm(app);
+
+    await resolveAsTeam(app.server);
+    await app.advance(15 * SECOND_MS);
+
+    expect(listAnnouncements().at(-1)).toBe("The team has closed your alarm");
   });
 
   test("a missing microphone is announced", async () => {

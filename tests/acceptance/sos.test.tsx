@@ -143,16 +143,36 @@ describe("the alarm screen", () => {
     expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();
   });
 
-  test("S6: the team's resolution leads to Home, and says so", async () => {
-    const app = await openHome();
-    await openActiveAlarm(app);
+  describe("S6: the team's resolution", () => {
+    const NOTICE = /The team has closed your alarm/;
 
-    await resolveAsTeam(app.server);
-    await app.advance(15 * SECOND_MS);
-    expect(await screen.findByText("The team has closed your alarm")).toBeOnTheScreen();
-    await app.press("OK");
+    async function openResolvedAlarm() {
+      const app = await openHome();
+      await openActiveAlarm(app);
+      await resolveAsTeam(app.server);
+      await app.advance(15 * SECOND_MS);
+      return app;
+    }
 
-    expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();
+    test("leads to Home", async () => {
+      await openResolvedAlarm();
+
+      expect(await screen.findByText("Hold for 2 seconds")).toBeOnTheScreen();
+    });
+
+    test("is shown", async () => {
+      await openResolvedAlarm();
+
+      expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+    });
+
+    test("leaves the screen at a tap", async () => {
+      const app = await openResolvedAlarm();
+
+      await app.press(NOTICE);
+
+      expect(screen.queryByText(NOTICE)).toBeNull();
+    });
   });
 
   test("after a 401 the sign-in screen can call the team", async () => {

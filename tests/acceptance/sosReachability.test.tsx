@@ -52,17 +52,28 @@ describe("with a sheet open", () => {
     expect(queryOpenSheet()).toBeNull();
   });
 
-  test("SOS starts a new alarm from the notice that the team closed the last", async () => {
+  test("the team's resolution shows above it", async () => {
     const app = await openHome();
     await openActiveAlarm(app);
+    await app.press(/^Hide this screen/);
+    await openCodeSheet(app);
+
     await resolveAsTeam(app.server);
     await app.advance(15 * SECOND_MS);
 
-    await holdButton(app, getSheetButton("SOS"));
-
-    expect(screen.getByText("Starting the alarm")).toBeOnTheScreen();
-    expect(queryOpenSheet()).toBeNull();
+    expect(getSheetButton(/The team has closed your alarm/)).toBeOnTheScreen();
   });
+});
+
+test("SOS starts a new alarm while the notice that the team closed the last is shown", async () => {
+  const app = await openHome();
+  await openActiveAlarm(app);
+  await resolveAsTeam(app.server);
+  await app.advance(15 * SECOND_MS);
+
+  await holdSos(app);
+
+  expect(screen.getByText("Starting the alarm")).toBeOnTheScreen();
 });
 
 describe("from a form", () => {

@@ -14,6 +14,6 @@ test("an alarm survives a lock, and the team resolves it", async ({ page, phone,
   await expect(page.getByText(t("sos.recording.soundAndVideo"))).toBeVisible();
   await resolveAsTeam(server);
 
-  await expect(page.getByText(t("sos.resolved.title"))).toBeVisible();
+  await expect(page.getByRole("button", { name: t("sos.resolved.title") }).last()).toBeVisible();
   await expect.poll(() => getAudibleSec(server)).toBeGreaterThan(3);
 });

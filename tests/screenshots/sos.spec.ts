@@ -72,7 +72,9 @@ test("an alarm that the team receives", async ({ page, phone, server, capture })
   await page.getByRole("button", { name: t("common.close"), exact: true }).click();
 
   await resolveAsTeam(server);
-  await expect(page.getByText(t("sos.resolved.title"))).toBeVisible(SLOW);
+  await expect(page.getByRole("button", { name: t("sos.resolved.title") }).last()).toBeVisible(
+    SLOW,
+  );
   await capture("sos-resolved");
 });
 

@@ -2,7 +2,6 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AlarmScreen } from "@/components/sos/AlarmScreen";
-import { ResolvedSheet } from "@/components/sos/ResolvedSheet";
 import { useIsAlarmRunning } from "@/hooks/useAlarm";
 import { useDeliveryAnnouncement } from "@/hooks/useDeliveryAnnouncement";
 import { useSession } from "@/stores/session";
@@ -13,12 +12,7 @@ import { ErrorScreen } from "./ErrorScreen";
 function AlarmOrErrorScreen(props: ErrorBoundaryProps): ReactNode {
   useDeliveryAnnouncement();
   if (useIsAlarmRunning()) return <AlarmScreen canNavigate={false} />;
-  return (
-    <>
-      <ErrorScreen {...props} hasBackButton={false} />
-      <ResolvedSheet />
-    </>
-  );
+  return <ErrorScreen {...props} hasBackButton={false} />;
 }
 
 /** Replaces the navigator, so an alarm raised here has no route to open and is shown in place. */

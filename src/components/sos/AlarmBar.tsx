@@ -6,7 +6,9 @@ import { useAlarm } from "@/hooks/useAlarm";
 import { openAlarmScreen } from "@/hooks/useAlarmNavigation";
 import { useServerTime } from "@/hooks/useServerTime";
 import { formatStopwatch } from "@/lib/i18n/durations";
-import { type Alarm, isRunning } from "@/lib/sos/rules";
+import { markResolutionSeen } from "@/lib/sos/alarm";
+import { type Alarm, isResolutionUnseen, isRunning } from "@/lib/sos/rules";
+import { useObserver } from "@/stores/session";
 
 function RunningAlarmBar({ alarm }: { alarm: Alarm }): ReactNode {
   const { t } = useTranslation();
@@ -17,8 +19,26 @@ function RunningAlarmBar({ alarm }: { alarm: Alarm }): ReactNode {
   );
 }
 
-/** Leads back to a running alarm from every other screen. */
+/** Not a sheet: that would cover Home's SOS button, and iOS presents no modal over another. */
+function ResolvedAlarmBar({ alarm }: { alarm: Alarm }): ReactNode {
+  const { t } = useTranslation();
+  const observer = useObserver();
+  return (
+    <Banner
+      tone="info"
+      icon="shield-checkmark"
+      title={t("sos.resolved.title")}
+      message={t("sos.resolved.message")}
+      action={{ icon: "close", hint: t("common.close") }}
+      onPress={() => markResolutionSeen(observer, alarm.id)}
+    />
+  );
+}
+
+/** Above every header: leads back to a running alarm, or says that the team has ended it. */
 export function AlarmBar(): ReactNode {
   const alarm = useAlarm();
-  return alarm && isRunning(alarm) ? <RunningAlarmBar alarm={alarm} /> : null;
+  if (!alarm) return null;
+  if (isRunning(alarm)) return <RunningAlarmBar alarm={alarm} />;
+  return isResolutionUnseen(alarm) ? <ResolvedAlarmBar alarm={alarm} /> : null;
 }

@@ -6,7 +6,6 @@ import { useDeliveryAnnouncement } from "@/hooks/useDeliveryAnnouncement";
 import { useObserver } from "@/stores/session";
 
 import { AlarmVideo } from "./AlarmVideo";
-import { ResolvedSheet } from "./ResolvedSheet";
 
 /** What an alarm needs on every screen. It is mounted once, after the root navigator. */
 export function AlarmOverlay(): ReactNode {
@@ -19,10 +18,5 @@ export function AlarmOverlay(): ReactNode {
     if (isAlarmRunning) return power.keepScreenAwake();
   }, [power, isAlarmRunning]);
 
-  return (
-    <>
-      <AlarmVideo />
-      <ResolvedSheet />
-    </>
-  );
+  return <AlarmVideo />;
 }

@@ -20,9 +20,19 @@ interface BannerProps {
   /** Has screen readers speak the banner when it appears. */
   isAlert?: boolean;
   onPress?(): void;
+  /** For a press that opens no screen. It replaces the chevron. */
+  action?: { icon: IconName; hint: string };
 }
 
-export function Banner({ tone, icon, title, message, isAlert, onPress }: BannerProps): ReactNode {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  isAlert,
+  onPress,
+  action,
+}: BannerProps): ReactNode {
   useAnnouncement(isAlert ? [title, message].join(" ").trim() : null);
   const { foreground, background } = BANNER_TONES[tone];
   const style = [styles.banner, { backgroundColor: background }];
@@ -52,9 +62,13 @@ export function Banner({ tone, icon, title, message, isAlert, onPress }: BannerP
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={[style, styles.pressable]}>
+    <Touchable
+      accessibilityHint={action?.hint}
+      onPress={() => onPress()}
+      style={[style, styles.pressable]}
+    >
       {content}
-      <Icon name="chevron-forward" size={18} color={foreground} />
+      <Icon name={action?.icon ?? "chevron-forward"} size={18} color={foreground} />
     </Touchable>
   );
 }

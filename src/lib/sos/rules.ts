@@ -36,6 +36,11 @@ export function isRunning(alarm: Alarm): boolean {
   return alarm.state === "arming" || isActivated(alarm);
 }
 
+/** The team has ended the alarm, and the observer has not dismissed the notice of it. */
+export function isResolutionUnseen({ resolvedBy, isResolutionSeen }: Alarm): boolean {
+  return resolvedBy === "team" && !isResolutionSeen;
+}
+
 /** In the background nobody can cancel, and a locked phone may not run the timer. */
 export function isActivationDue(alarm: Alarm, now: number, isForeground: boolean): boolean {
   if (alarm.state !== "arming") return false;

@@ -98,7 +98,6 @@ export const sos = {
   resolved: {
     title: "The team has closed your alarm",
     message: "Recording has stopped. If you are still in danger, hold SOS again.",
-    dismiss: "OK",
   },
   tracking: {
     on: "Team is tracking your location",

@@ -102,7 +102,6 @@ export const sos = {
   resolved: {
     title: "El equipo ha cerrado tu alarma",
     message: "La grabación se ha detenido. Si sigues en peligro, mantén pulsado SOS de nuevo.",
-    dismiss: "Entendido",
   },
   tracking: {
     on: "El equipo sigue tu ubicación",

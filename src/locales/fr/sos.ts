@@ -100,7 +100,6 @@ export const sos = {
   resolved: {
     title: "L’équipe a clos votre alarme",
     message: "L’enregistrement est arrêté. Si le danger persiste, maintenez de nouveau SOS.",
-    dismiss: "OK",
   },
   tracking: {
     on: "L’équipe suit votre position",
