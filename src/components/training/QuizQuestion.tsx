@@ -47,11 +47,14 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
     number: questionIndex + 1,
     total: quiz.questions.length,
   });
+  // It counts the options, because on a small phone one can lie wholly below the visible area.
+  const instruction = t(isSingle ? "training.quiz.chooseOne" : "training.quiz.chooseAll", {
+    optionCount: question.options.length,
+  });
 
   useAnnouncement(`${position}. ${question.text}`);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    // On a small phone, an option can lie wholly below the visible area.
     scrollRef.current?.flashScrollIndicators();
   }, [questionIndex]);
 
@@ -96,7 +99,7 @@ export function QuizQuestion({ title, quiz, attempt }: QuizQuestionProps): React
         ) : (
           <Title>{question.text}</Title>
         )}
-        <Subtitle>{t(isSingle ? "training.quiz.chooseOne" : "training.quiz.chooseAll")}</Subtitle>
+        <Subtitle>{instruction}</Subtitle>
       </View>
       <View
         key={question.id}

@@ -66,8 +66,8 @@ export const training = {
   quiz: {
     passMark: "Pass mark {{percent, number}}%",
     position: "Question {{number, number}} of {{total, number}}",
-    chooseOne: "Choose one answer",
-    chooseAll: "Choose all that apply",
+    chooseOne: "Choose one of {{optionCount, number}} answers",
+    chooseAll: "Choose all that apply, out of {{optionCount, number}}",
     previous: "Back to the previous question",
     next: "Next",
     finish: "See my score",

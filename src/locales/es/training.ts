@@ -65,8 +65,8 @@ export const training = {
   quiz: {
     passMark: "Se aprueba con {{percent, number}}\u00A0%",
     position: "Pregunta {{number, number}} de {{total, number}}",
-    chooseOne: "Elige una respuesta",
-    chooseAll: "Marca todas las correctas",
+    chooseOne: "Elige una de las {{optionCount, number}} respuestas",
+    chooseAll: "Marca todas las correctas de las {{optionCount, number}}",
     previous: "Atrás, a la pregunta anterior",
     next: "Siguiente",
     finish: "Ver mi nota",

@@ -67,8 +67,8 @@ export const training = {
   quiz: {
     passMark: "Seuil de réussite {{percent, number}}\u00A0%",
     position: "Question {{number, number}} sur {{total, number}}",
-    chooseOne: "Choisissez une réponse",
-    chooseAll: "Cochez toutes les bonnes réponses",
+    chooseOne: "Choisissez une réponse sur {{optionCount, number}}",
+    chooseAll: "Cochez les bonnes réponses parmi {{optionCount, number}}",
     previous: "Retour à la question précédente",
     next: "Suivant",
     finish: "Voir mon score",

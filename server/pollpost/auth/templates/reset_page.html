@@ -47,7 +47,10 @@
     {% if state == "form" %}
     <main>
       <h1>{{ texts.form_title }}</h1>
+      {# On a small phone, the introduction would push an error below the visible area. #}
+      {% if not error %}
       <p>{{ texts.form_text }}</p>
+      {% endif %}
       <form method="post">
         <label for="password">{{ texts.password_label }}</label>
         <input id="password" name="password" type="password" autocomplete="new-password" required
